@@ -1,0 +1,25 @@
+import { runTransaction } from '../../src/database/connection.ts';
+import { Environment } from '../../src/models/environment.ts';
+import type { ServerContext } from '../../src/services.ts';
+import { DEMO_HOST } from './demo-organisation.ts';
+import { seedDocuments } from './seed-documents.ts';
+import { seedOrganisation } from './seed-organisation.ts';
+
+export function seedDemoEnvironments(): Promise<void> {
+  return runTransaction(async (transaction) => {
+    await seedOrganisation(DEMO_HOST, transaction);
+    await Environment.create(
+      { host: 'inactive.paraph.test', name: 'Inactive organisation', timeZone: 'Europe/Kyiv', active: false },
+      { transaction },
+    );
+  });
+}
+
+/** Seeds an empty database. A database that has the demo environment is left unchanged. */
+export async function seedDemoData(context: ServerContext): Promise<void> {
+  if (await Environment.findOne({ where: { host: DEMO_HOST } })) {
+    return;
+  }
+  await seedDemoEnvironments();
+  await seedDocuments(context);
+}

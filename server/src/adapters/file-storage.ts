@@ -1,0 +1,10 @@
+import type { Readable } from 'node:stream';
+
+export interface FileStorage {
+  /** Resolves once the content is durable. A key is written once. */
+  writeFile(key: string, content: Uint8Array): Promise<void>;
+  /** Rejects when the key does not exist. */
+  openReadStream(key: string): Promise<Readable>;
+  /** Resolves also when the key does not exist. */
+  deleteFile(key: string): Promise<void>;
+}

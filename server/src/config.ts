@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
+  SECRET_KEY: z.string().min(32),
+  STORAGE_DIRECTORY: z.string().min(1),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(3),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+export class ConfigError extends Error {}
+
+/** Validates environment variables. The error names each invalid variable and omits values, which can be secrets. */
+export function parseConfig(variables: Record<string, string | undefined>): Config {
+  const result = configSchema.safeParse(variables);
+  if (!result.success) {
+    const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+    throw new ConfigError(['Invalid configuration:', ...lines].join('\n'));
+  }
+  return result.data;
+}

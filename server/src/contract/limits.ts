@@ -1,0 +1,16 @@
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_SCAN_PAGE_COUNT = 30;
+export const MAX_PAGE_BYTES = 2 * MEGABYTE;
+export const MAX_JSON_BODY_BYTES = MEGABYTE;
+export const MAX_IMAGE_PIXEL_COUNT = 100_000_000;
+
+export const MAX_TITLE_LENGTH = 300;
+export const MAX_FIELD_VALUE_LENGTH = 2000;
+export const MIN_REJECT_REASON_LENGTH = 5;
+export const MAX_NOTE_LENGTH = 2000;
+
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 200;
+
+export const SIGN_IN_CODE_LENGTH = 6;

@@ -1,0 +1,38 @@
+import { QueryTypes, Sequelize, type Transaction } from 'sequelize';
+
+let database: Sequelize | undefined;
+
+/** Opens the process's connection pool. Sequelize binds each model class to one instance, so there is only one. */
+export function openDatabase(databaseUrl: string, poolSize: number): Sequelize {
+  database = new Sequelize(databaseUrl, {
+    logging: false,
+    pool: { max: poolSize },
+    define: { underscored: true, timestamps: false },
+  });
+  return database;
+}
+
+export function getDatabase(): Sequelize {
+  if (!database) {
+    throw new Error('getDatabase was called before openDatabase');
+  }
+  return database;
+}
+
+export function runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+  return getDatabase().transaction(operation);
+}
+
+/** Runs one statement with `$name` bind parameters and returns its rows. */
+export function queryRows<Row extends object>(
+  sql: string,
+  parameters?: Record<string, unknown>,
+  transaction?: Transaction,
+): Promise<Row[]> {
+  return getDatabase().query<Row>(sql, { type: QueryTypes.SELECT, bind: parameters, transaction });
+}
+
+/** Runs a script of one or more statements without parameters. */
+export async function executeScript(sql: string, transaction?: Transaction): Promise<void> {
+  await getDatabase().query(sql, { transaction });
+}

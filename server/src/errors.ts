@@ -1,0 +1,49 @@
+export const STATUS_BY_ERROR_CODE = {
+  malformed_request: 400,
+
+  unauthenticated: 401,
+  refresh_token_invalid: 401,
+
+  account_disabled: 403,
+  administrator_required: 403,
+  document_read_forbidden: 403,
+  task_not_assigned: 403,
+
+  environment_not_found: 404,
+  not_found: 404,
+
+  task_not_open: 409,
+  version_conflict: 409,
+
+  page_too_large: 413,
+  request_too_large: 413,
+
+  document_type_not_found: 422,
+  metadata_invalid: 422,
+  page_unreadable: 422,
+  sign_in_code_invalid: 422,
+  too_many_pages: 422,
+  validation_failed: 422,
+
+  too_many_code_attempts: 429,
+  too_many_sign_in_codes: 429,
+
+  internal_error: 500,
+  environment_inactive: 503,
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+
+/** An expected failure. `message` is for developers; clients translate `code` and fill in `details`. */
+export class ApiError extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details?: Record<string, string | number>,
+  ) {
+    super(message);
+    this.status = STATUS_BY_ERROR_CODE[code];
+  }
+}

@@ -1,0 +1,4 @@
+import type { Job } from './jobs/job.ts';
+import { sendSignInCodeJob } from './modules/auth/send-sign-in-code-job.ts';
+
+export const jobs: Job[] = [sendSignInCodeJob];

@@ -1,0 +1,51 @@
+import type { Sequelize } from 'sequelize';
+
+import type { Config } from '../config.ts';
+import { openDatabase } from '../database/connection.ts';
+import { initAuditEvent } from './audit-event.ts';
+import { initDepartment } from './department.ts';
+import { initDocument } from './document.ts';
+import { initDocumentFile } from './document-file.ts';
+import { initDocumentType } from './document-type.ts';
+import { initEnvironment } from './environment.ts';
+import { initFilePage } from './file-page.ts';
+import { initFolder } from './folder.ts';
+import { initFolderRule } from './folder-rule.ts';
+import { initMovementEvent } from './movement-event.ts';
+import { initRole } from './role.ts';
+import { initSession } from './session.ts';
+import { initSignInCode } from './sign-in-code.ts';
+import { initStage } from './stage.ts';
+import { initSubstitution } from './substitution.ts';
+import { initTask } from './task.ts';
+import { initUser } from './user.ts';
+import { initWorkflow } from './workflow.ts';
+
+/** A model follows the models that it belongs to. The migrations define constraints and indexes. */
+const MODEL_INITIALIZERS = [
+  initEnvironment,
+  initRole,
+  initDepartment,
+  initUser,
+  initSubstitution,
+  initSignInCode,
+  initSession,
+  initAuditEvent,
+  initFolder,
+  initDocumentType,
+  initFolderRule,
+  initWorkflow,
+  initStage,
+  initDocument,
+  initDocumentFile,
+  initFilePage,
+  initTask,
+  initMovementEvent,
+];
+
+/** Opens the connection pool and binds every model to it. */
+export function connectModels(config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>): Sequelize {
+  const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
+  MODEL_INITIALIZERS.forEach((initModel) => initModel(database));
+  return database;
+}

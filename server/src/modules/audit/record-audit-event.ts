@@ -1,0 +1,24 @@
+import type { Transaction } from 'sequelize';
+
+import { AuditEvent, type AuditCategory, type AuditDetails } from '../../models/audit-event.ts';
+
+/** A user, or `id: null` for the operator at the command line. */
+interface AuditActor {
+  id: string | null;
+  environmentId: string;
+}
+
+interface AuditEventInput {
+  category: AuditCategory;
+  action: string;
+  documentDisplayId?: string;
+  details?: AuditDetails;
+}
+
+export async function recordAuditEvent(
+  actor: AuditActor,
+  input: AuditEventInput,
+  transaction?: Transaction,
+): Promise<void> {
+  await AuditEvent.create({ ...input, environmentId: actor.environmentId, actorId: actor.id }, { transaction });
+}

@@ -1,0 +1,32 @@
+import type { Transaction } from 'sequelize';
+
+import { ApiError } from '../../errors.ts';
+import { DocumentType } from '../../models/document-type.ts';
+
+function createUnknownTypeError(key: string): ApiError {
+  return new ApiError('document_type_not_found', `type must be a document type key, received ${key}`);
+}
+
+export async function getDocumentType(
+  environmentId: string,
+  key: string,
+  transaction?: Transaction,
+): Promise<DocumentType> {
+  const documentType = await DocumentType.findOne({ where: { environmentId, key }, transaction });
+  if (!documentType) {
+    throw createUnknownTypeError(key);
+  }
+  return documentType;
+}
+
+/** Loads the environment's types with one query, for serializing a list of documents. */
+export async function loadDocumentTypeLookup(environmentId: string): Promise<(key: string) => DocumentType> {
+  const documentTypes = await DocumentType.findAll({ where: { environmentId } });
+  return (key) => {
+    const documentType = documentTypes.find((candidate) => candidate.key === key);
+    if (!documentType) {
+      throw createUnknownTypeError(key);
+    }
+    return documentType;
+  };
+}

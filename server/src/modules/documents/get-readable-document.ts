@@ -1,0 +1,43 @@
+import type { FindOptions, Transaction } from 'sequelize';
+
+import { canReadFolder } from '../../access/folder-access.ts';
+import { ApiError } from '../../errors.ts';
+import { Document } from '../../models/document.ts';
+import { Folder } from '../../models/folder.ts';
+import type { User } from '../../models/user.ts';
+
+/** Returns the document with `folder` loaded. A document of another environment is reported as missing. */
+export async function getReadableDocument(
+  user: User,
+  documentId: string,
+  { transaction, lock }: Pick<FindOptions, 'transaction' | 'lock'> = {},
+): Promise<Document> {
+  const where = { id: documentId, environmentId: user.environmentId };
+  const document = await Document.findOne({ where, transaction, lock });
+  if (!document) {
+    throw new ApiError('not_found', `document ${documentId} does not exist`);
+  }
+
+  // A separate query: after a wait for the row lock, a join would still see the folder from before a move.
+  document.folder = await Folder.findByPk(document.folderId, { rejectOnEmpty: true, transaction });
+  if (!canReadFolder(user, document.folder)) {
+    throw new ApiError('document_read_forbidden', `user ${user.id} cannot read document ${documentId}`, { documentId });
+  }
+  return document;
+}
+
+export interface VersionedInput {
+  documentId: string;
+  version: number;
+}
+
+/** The first step of every document write: locks the row, then checks read access and `version`. */
+export async function lockDocument(user: User, input: VersionedInput, transaction: Transaction): Promise<Document> {
+  const lock = transaction.LOCK.NO_KEY_UPDATE;
+  const document = await getReadableDocument(user, input.documentId, { transaction, lock });
+  if (document.version !== input.version) {
+    const message = `version must be ${document.version}, received ${input.version}`;
+    throw new ApiError('version_conflict', message, { currentVersion: document.version });
+  }
+  return document;
+}

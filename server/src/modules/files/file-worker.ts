@@ -1,0 +1,2 @@
+// The entry point of the worker threads. `runFileTask` calls these exports by name.
+export { buildScanPdf } from './build-scan-pdf.ts';

@@ -1,0 +1,30 @@
+import { createRequire } from 'node:module';
+import { buffer } from 'node:stream/consumers';
+
+import PDFDocument from 'pdfkit';
+
+// The standard PDF fonts have no Cyrillic glyphs.
+const require = createRequire(import.meta.url);
+const REGULAR_FONT_PATH = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf');
+const BOLD_FONT_PATH = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf');
+
+/** Renders plain text as an A4 PDF. Each entry of `sections` starts on a new page and can span several. */
+export async function renderTextPdf(
+  title: string,
+  sections: string[],
+): Promise<{ content: Buffer; pageCount: number }> {
+  const pdf = new PDFDocument({ size: 'A4', margin: 56, bufferPages: true, info: { Title: title } });
+  pdf.font(BOLD_FONT_PATH).fontSize(15).text(title, { align: 'center' }).moveDown();
+  pdf.font(REGULAR_FONT_PATH).fontSize(10.5);
+
+  sections.forEach((section, index) => {
+    if (index > 0) {
+      pdf.addPage();
+    }
+    pdf.text(section, { lineGap: 3, paragraphGap: 7 });
+  });
+
+  const pageCount = pdf.bufferedPageRange().count;
+  pdf.end();
+  return { content: await buffer(pdf), pageCount };
+}

@@ -1,0 +1,47 @@
+import type { InferAttributes } from 'sequelize';
+import type { z } from 'zod';
+
+import { canReadFolder, canWriteFolder } from '../../access/folder-access.ts';
+import { queryRows } from '../../database/connection.ts';
+import type { Folder } from '../../models/folder.ts';
+import type { User } from '../../models/user.ts';
+import type { folderSchema } from './schemas.ts';
+
+type FolderRow = InferAttributes<Folder> & { ruleId: string | null; documentCount: number };
+
+const FOLDERS_SQL = `
+  SELECT id, name, environment_id AS "environmentId", parent_id AS "parentId",
+    allowed_roles AS "allowedRoles", allowed_departments AS "allowedDepartments",
+    write_roles AS "writeRoles", write_departments AS "writeDepartments",
+    coalesce(document_count, 0) AS "documentCount",
+    (SELECT id FROM folder_rules WHERE target_folder_id = folders.id ORDER BY priority LIMIT 1) AS "ruleId"
+  FROM folders LEFT JOIN folder_document_counts ON folder_id = id
+  WHERE environment_id = $environmentId
+  ORDER BY name, id`;
+
+/** Lists the readable folders. A folder under a hidden parent is attached to its nearest readable ancestor. */
+export async function listFolders(user: User): Promise<z.infer<typeof folderSchema>[]> {
+  const folders = await queryRows<FolderRow>(FOLDERS_SQL, { environmentId: user.environmentId });
+  const foldersById = new Map<string | null, FolderRow>(folders.map((folder) => [folder.id, folder]));
+
+  function findReadableAncestorId(folder: FolderRow): string | null {
+    const parent = foldersById.get(folder.parentId);
+    if (!parent) {
+      return null;
+    }
+    return canReadFolder(user, parent) ? parent.id : findReadableAncestorId(parent);
+  }
+
+  return folders
+    .filter((folder) => canReadFolder(user, folder))
+    .map((folder) => ({
+      id: folder.id,
+      name: folder.name,
+      parentId: findReadableAncestorId(folder),
+      ruleId: folder.ruleId,
+      allowedRoles: folder.allowedRoles,
+      allowedDepartments: folder.allowedDepartments,
+      canWrite: canWriteFolder(user, folder),
+      documentCount: folder.documentCount,
+    }));
+}

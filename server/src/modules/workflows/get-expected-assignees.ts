@@ -1,0 +1,54 @@
+import { formatInTimeZone } from 'date-fns-tz';
+import { Op, type Transaction, type WhereOptions } from 'sequelize';
+
+import { getReaderCondition } from '../../access/folder-access.ts';
+import type { Document } from '../../models/document.ts';
+import { Environment } from '../../models/environment.ts';
+import type { Stage } from '../../models/stage.ts';
+import { Substitution } from '../../models/substitution.ts';
+import { User } from '../../models/user.ts';
+
+interface ExpectedAssignee {
+  assigneeId: string;
+  onBehalfOfId: string | null;
+}
+
+/** An eligible user is active, reads the folder, and is not the owner unless the stage allows that. */
+function getEligibilityCondition(document: Document, stage: Stage): WhereOptions<User> {
+  const excludedUserIds = stage.allowOwnerApproval ? [] : [document.ownerId];
+  return { [Op.and]: [getReaderCondition(document.folder), { id: { [Op.notIn]: excludedUserIds } }] };
+}
+
+/** Returns who must hold an open task: the selected assignee, else the role's holders, plus current substitutes. */
+export async function getExpectedAssignees(
+  document: Document,
+  stage: Stage,
+  transaction: Transaction,
+): Promise<ExpectedAssignee[]> {
+  const eligibilityCondition = getEligibilityCondition(document, stage);
+  const holderCondition = document.selectedAssigneeId
+    ? { id: document.selectedAssigneeId }
+    : { roles: { [Op.contains]: [stage.assigneeRole] } };
+  const holders = await User.findAll({
+    attributes: ['id'],
+    where: { [Op.and]: [eligibilityCondition, holderCondition] },
+    transaction,
+  });
+
+  const { timeZone } = await Environment.findByPk(document.environmentId, { rejectOnEmpty: true, transaction });
+  const today = formatInTimeZone(new Date(), timeZone, 'yyyy-MM-dd');
+  const substitutions = await Substitution.findAll({
+    where: { userId: holders.map(({ id }) => id), startsOn: { [Op.lte]: today }, endsOn: { [Op.gte]: today } },
+    include: { association: 'substitute', attributes: [], where: eligibilityCondition },
+    order: ['id'],
+    transaction,
+  });
+
+  const assignees: ExpectedAssignee[] = holders.map(({ id }) => ({ assigneeId: id, onBehalfOfId: null }));
+  for (const { substituteId, userId } of substitutions) {
+    if (!assignees.some(({ assigneeId }) => assigneeId === substituteId)) {
+      assignees.push({ assigneeId: substituteId, onBehalfOfId: userId });
+    }
+  }
+  return assignees;
+}

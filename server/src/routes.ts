@@ -1,0 +1,20 @@
+import type { Route } from './http/define-route.ts';
+import { healthRoute } from './http/health-route.ts';
+import { authRoutes } from './modules/auth/routes.ts';
+import { documentTypeRoutes } from './modules/document-types/routes.ts';
+import { documentRoutes } from './modules/documents/routes.ts';
+import { folderRoutes } from './modules/folders/routes.ts';
+import { ingestionRoutes } from './modules/ingestion/routes.ts';
+import { taskRoutes } from './modules/tasks/routes.ts';
+import { userRoutes } from './modules/users/routes.ts';
+
+export const routes: Route[] = [
+  healthRoute,
+  ...authRoutes,
+  ...userRoutes,
+  ...folderRoutes,
+  ...documentTypeRoutes,
+  ...ingestionRoutes,
+  ...documentRoutes,
+  ...taskRoutes,
+];
