@@ -1,0 +1,19 @@
+import {sendScan} from './ingestion';
+import {sendTaskAction} from './tasks';
+
+import type {ApiClient} from '../create_client';
+import type {OutboxItem, OutboxResponse} from '@typings/outbox';
+import type {Result} from '@typings/result';
+
+export function sendOutboxRequest(
+    client: ApiClient,
+    item: OutboxItem,
+    onProgress: (fraction: number) => void,
+): Promise<Result<OutboxResponse>> {
+    switch (item.kind) {
+        case 'scan':
+            return sendScan(client, item, onProgress);
+        case 'taskAction':
+            return sendTaskAction(client, item);
+    }
+}

@@ -1,0 +1,62 @@
+import createOpenApiClient, {type Client} from 'openapi-fetch';
+
+import type {ErrorResponse, paths} from '@typings/api';
+import type {Services} from '@typings/platform/services';
+import type {Uploader, UploadRequest} from '@typings/platform/uploads';
+import type {AppError, Result} from '@typings/result';
+
+export const REQUEST_TIMEOUT_MS = 20_000;
+
+export type Connection = {baseUrl: string; headers: Record<string, string>};
+
+export type ApiCall<Data> = (http: Client<paths>) => Promise<{data?: Data; error?: unknown; response: Response}>;
+
+function isErrorResponse(body: unknown): body is ErrorResponse {
+    return typeof body === 'object' && body !== null && 'code' in body;
+}
+
+/** A response without an error code comes from a proxy or a captive portal, so it counts as an unreachable server. */
+function convertErrorResponse(status: number, body: unknown): AppError {
+    return isErrorResponse(body) ? {code: body.code, status, details: body.details} : {code: 'network_error'};
+}
+
+/** Aborts `send` after REQUEST_TIMEOUT_MS without a call to `restartTimeout`. A rejection becomes an error result. */
+async function runWithTimeout<Data>(
+    send: (signal: AbortSignal, restartTimeout: () => void) => Promise<Result<Data>>,
+): Promise<Result<Data>> {
+    const controller = new AbortController();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const restartTimeout = () => {
+        clearTimeout(timer);
+        timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    };
+
+    restartTimeout();
+    try {
+        return await send(controller.signal, restartTimeout);
+    } catch {
+        // expo/fetch wraps an abort in a generic error, so only the signal identifies a timeout.
+        return {error: {code: controller.signal.aborted ? 'request_timeout' : 'network_error'}};
+    } finally {
+        clearTimeout(timer);
+    }
+}
+
+export function sendJsonRequest<Data>(fetch: Services['fetch'], connection: Connection, call: ApiCall<Data>) {
+    return runWithTimeout<Data>(async (signal) => {
+        const {data, error, response} = await call(createOpenApiClient<paths>({...connection, fetch, signal}));
+        return response.ok ? {data: data as Data} : {error: convertErrorResponse(response.status, error)};
+    });
+}
+
+export function sendMultipartRequest<Data>(upload: Uploader, request: Omit<UploadRequest, 'signal'>) {
+    return runWithTimeout<Data>(async (signal, restartTimeout) => {
+        const onProgress = (fraction: number) => {
+            restartTimeout();
+            request.onProgress(fraction);
+        };
+        const {status, bodyText} = await upload({...request, signal, onProgress});
+        const body = JSON.parse(bodyText);
+        return status < 300 ? {data: body} : {error: convertErrorResponse(status, body)};
+    });
+}

@@ -1,0 +1,37 @@
+import {defineMessages} from './define_messages';
+
+import type {AppError} from '@typings/result';
+import type {IntlShape, MessageDescriptor} from 'react-intl';
+
+const messages = defineMessages({
+    account_disabled: {id: 'error.account_disabled', defaultMessage: 'This account is disabled. Contact your administrator.'},
+    camera_failed: {id: 'error.camera_failed', defaultMessage: 'The camera could not take this page. Try again.'},
+    document_read_forbidden: {id: 'error.document_read_forbidden', defaultMessage: 'You do not have access to this document.'},
+    document_type_not_found: {id: 'error.document_type_not_found', defaultMessage: 'This document type no longer exists. Choose another one.'},
+    environment_inactive: {id: 'error.environment_inactive', defaultMessage: 'Your organisation has no active environment. Contact your administrator.'},
+    environment_not_found: {id: 'error.environment_not_found', defaultMessage: 'There is no environment at this address. Check the spelling.'},
+    internal_error: {id: 'error.internal_error', defaultMessage: 'Something went wrong. Try again in a moment.'},
+    metadata_invalid: {id: 'error.metadata_invalid', defaultMessage: 'A required field is empty or a value is not valid.'},
+    network_error: {id: 'error.network_error', defaultMessage: 'Cannot reach the server. Check your connection.'},
+    not_found: {id: 'error.not_found', defaultMessage: 'This item no longer exists.'},
+    page_too_large: {id: 'error.page_too_large', defaultMessage: 'A page can be up to 2 MB.'},
+    page_unreadable: {id: 'error.page_unreadable', defaultMessage: 'Page {pageNumber} cannot be read. Scan it again.'},
+    request_timeout: {id: 'error.request_timeout', defaultMessage: 'The server took too long to answer.'},
+    sign_in_code_invalid: {id: 'error.sign_in_code_invalid', defaultMessage: 'This code is wrong or has expired.'},
+    storage_failed: {id: 'error.storage_failed', defaultMessage: 'Could not save on this device. Free up some space and try again.'},
+    task_not_assigned: {id: 'error.task_not_assigned', defaultMessage: 'This task is not assigned to you.'},
+    task_not_open: {id: 'error.task_not_open', defaultMessage: 'This task is already closed.'},
+    too_many_code_attempts: {id: 'error.too_many_code_attempts', defaultMessage: 'Too many wrong codes. Ask for a new one.'},
+    too_many_pages: {id: 'error.too_many_pages', defaultMessage: 'A scan can have up to 30 pages.'},
+    too_many_sign_in_codes: {id: 'error.too_many_sign_in_codes', defaultMessage: 'Too many codes were requested. Try again in 15 minutes.'},
+    unauthenticated: {id: 'error.unauthenticated', defaultMessage: 'Your session has ended. Sign in again.'},
+    validation_failed: {id: 'error.validation_failed', defaultMessage: 'Some of the entered values are not valid.'},
+    version_conflict: {id: 'error.version_conflict', defaultMessage: 'Document changed by someone else.'},
+});
+
+const messagesByCode: Partial<Record<AppError['code'], MessageDescriptor>> = messages;
+
+/** Translates an error. A code that this app version does not know gets the generic message. */
+export function formatError(intl: IntlShape, error: AppError) {
+    return intl.formatMessage(messagesByCode[error.code] ?? messages.internal_error, error.details);
+}

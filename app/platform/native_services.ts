@@ -1,0 +1,18 @@
+import {Linking} from 'react-native';
+
+import {camera} from './camera';
+import {files} from './files';
+import {portableServices} from './portable_services';
+import {secureStorage} from './secure_storage';
+import {appendNativeFile, createUploader} from './uploader';
+
+import type {Services} from '@typings/platform/services';
+
+export const nativeServices: Services = {
+    ...portableServices,
+    uploadMultipart: createUploader(appendNativeFile),
+    secureStorage,
+    files,
+    camera,
+    openSystemSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {randomUUID} from 'expo-crypto';
+import {getLocales} from 'expo-localization';
+
+import {cipher} from './cipher';
+import {subscribeToConnectivity, subscribeToForeground} from './device_state';
+import {images} from './images';
+
+import type {Services} from '@typings/platform/services';
+
+/** The services whose libraries run on every platform, so that every entry point can use them. */
+export const portableServices = {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL,
+    fetch: (request) => fetch(request),
+    storage: AsyncStorage,
+    cipher,
+    images,
+    generateId: randomUUID,
+    getDeviceLanguage: () => getLocales()[0].languageCode,
+    subscribeToConnectivity,
+    subscribeToForeground,
+} satisfies Partial<Services>;

@@ -1,0 +1,4 @@
+import type {RootState} from '@store/create_store';
+
+export const selectIsOnline = (state: RootState) => state.device.isOnline;
+export const selectIsForeground = (state: RootState) => state.device.isForeground;

@@ -1,0 +1,82 @@
+import {randomUUID} from 'node:crypto';
+
+import {useImperativeHandle} from 'react';
+
+function createMemoryStorage() {
+    const values = new Map();
+    return {
+        values,
+        getItem: async (key) => values.get(key) ?? null,
+        setItem: async (key, value) => values.set(key, value),
+        removeItem: async (key) => values.delete(key),
+        getAllKeys: async () => [...values.keys()],
+    };
+}
+
+function createFakeFiles() {
+    const sourceUrisByPath = new Map();
+    return {
+        sourceUrisByPath,
+        importFile: async (uri, path) => sourceUrisByPath.set(path, uri),
+        getUri: async (path) => sourceUrisByPath.get(path),
+        getByteCount: async () => 1000,
+        deleteFile: async (path) => sourceUrisByPath.delete(path),
+        deleteTemporaryFile: async () => undefined,
+    };
+}
+
+function createFakeCamera() {
+    let photoCount = 0;
+    return {
+        usePermission: () => ({status: 'granted'}),
+        Preview({ref}) {
+            useImperativeHandle(ref, () => ({capturePhoto: async () => `file:///photo-${++photoCount}.jpg`}));
+            return null;
+        },
+    };
+}
+
+function createObservable(initialValue) {
+    const listeners = new Set();
+    let value = initialValue;
+    return {
+        subscribe(listener) {
+            listeners.add(listener);
+            listener(value);
+            return () => listeners.delete(listener);
+        },
+        setValue(newValue) {
+            value = newValue;
+            listeners.forEach((listener) => listener(value));
+        },
+    };
+}
+
+/** In-memory `Services`, plus `setOnline` and `setForeground` for driving the device state. */
+export function createFakeServices(server, overrides = {}) {
+    const connectivity = createObservable(true);
+    const foreground = createObservable(true);
+
+    return {
+        fetch: server.fetch,
+        uploadMultipart: server.uploadMultipart,
+        storage: createMemoryStorage(),
+        secureStorage: createMemoryStorage(),
+        cipher: {
+            generateKey: async () => randomUUID(),
+            encryptText: async (text, key) => key + Buffer.from(text).toString('base64'),
+            decryptText: async (text, key) => Buffer.from(text.replace(key, ''), 'base64').toString(),
+        },
+        files: createFakeFiles(),
+        camera: createFakeCamera(),
+        images: {encodeJpeg: async (uri) => ({uri, width: 1654, height: 2339})},
+        generateId: randomUUID,
+        getDeviceLanguage: () => 'en',
+        openSystemSettings: async () => undefined,
+        subscribeToConnectivity: connectivity.subscribe,
+        subscribeToForeground: foreground.subscribe,
+        setOnline: connectivity.setValue,
+        setForeground: foreground.setValue,
+        ...overrides,
+    };
+}

@@ -1,0 +1,12 @@
+// Replaces the native modules under app/platform/, so that a test runs the real wrappers. Import this file first.
+
+jest.mock('@react-native-async-storage/async-storage', () => (
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+));
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('expo-localization', () => ({getLocales: () => [{languageCode: 'en'}]}));
+jest.mock('expo-crypto', () => require('./native/expo_crypto'));
+jest.mock('expo-file-system', () => require('./native/expo_file_system'));
+jest.mock('expo-image-manipulator', () => require('./native/expo_image_manipulator'));
+jest.mock('expo-secure-store', () => require('./native/expo_secure_store'));
+jest.mock('react-native-vision-camera', () => require('./native/vision_camera'));

@@ -1,0 +1,18 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {StackScreenProps} from '@react-navigation/stack';
+
+export type TabParamList = {
+    Inbox: undefined;
+    Documents: undefined;
+    Profile: undefined;
+};
+
+export type RootStackParamList = {
+    SignIn: undefined;
+    SignInCode: {host: string; email: string};
+    Tabs: NavigatorScreenParams<TabParamList> | undefined;
+    DocumentDetail: {documentId: string};
+    Scan: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<RootStackParamList, Name>;

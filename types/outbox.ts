@@ -1,0 +1,46 @@
+import type {CreatedDocument, DocumentWriteResult} from './api';
+import type {AppError} from './result';
+import type {Metadata} from '@contract/field-values';
+
+export type OutboxFile = {
+
+    /** Relative to the app's private directory, whose absolute path changes between iOS app updates. */
+    path: string;
+    mimeType: string;
+};
+
+export type ScanPayload = {type: string; title: string; metadata: Metadata};
+
+export type TaskDecision =
+    | {action: 'approve'; note?: string}
+    | {action: 'reject'; reason: string};
+
+export type TaskActionPayload = TaskDecision & {documentId: string; taskId: string; version: number};
+
+type OutboxRequest =
+    | {kind: 'scan'; payload: ScanPayload}
+    | {kind: 'taskAction'; payload: TaskActionPayload};
+
+export type NewOutboxItem = OutboxRequest & {
+
+    /** The document's name, for display. */
+    title: string;
+    files: OutboxFile[];
+};
+
+export type OutboxItem = NewOutboxItem & {
+
+    /** Also the request's Idempotency-Key. */
+    id: string;
+
+    /** The sending order. It does not depend on the device clock. */
+    sequenceNumber: number;
+    createdAt: string;
+    state: 'pending' | 'sending' | 'failed';
+    attempts: number;
+    error?: AppError;
+};
+
+export type OutboxItemOfKind<Kind extends OutboxItem['kind']> = Extract<OutboxItem, {kind: Kind}>;
+
+export type OutboxResponse = CreatedDocument | DocumentWriteResult;
