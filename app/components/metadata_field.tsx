@@ -1,0 +1,56 @@
+import {useIntl} from 'react-intl';
+import {Platform} from 'react-native';
+
+import {formatFieldProblem} from '@i18n/field_problem_messages';
+
+import {SelectField} from './select_field';
+import {TextField} from './text_field';
+
+import type {FieldProblem} from '@contract/field-values';
+import type {FieldDefinition} from '@typings/api';
+
+type Props = {
+    field: FieldDefinition;
+
+    /** The text as typed. `parseMetadata` converts it. */
+    value: string | undefined;
+    problem?: FieldProblem;
+    onChange: (value: string) => void;
+};
+
+// The iOS numeric keypad has no minus sign and only the locale's decimal separator.
+const NUMERIC_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+/** The input for one field of a document type, chosen by its `dataType`. */
+export function MetadataField({field, value, problem, onChange}: Props) {
+    const intl = useIntl();
+    const commonProps = {
+        label: field.required ? `${field.label} *` : field.label,
+        error: problem && formatFieldProblem(intl, problem),
+        testID: `metadata.${field.key}.input`,
+    };
+
+    if (field.dataType === 'enum') {
+        const options = field.options.map((option) => ({value: option, label: option}));
+        const emptyOption = {value: '', label: intl.formatMessage({id: 'field.not_set', defaultMessage: 'Not set'})};
+        return (
+            <SelectField
+                {...commonProps}
+                options={field.required ? options : [emptyOption, ...options]}
+                value={value}
+                onChange={onChange}
+            />
+        );
+    }
+
+    const datePlaceholder = intl.formatMessage({id: 'field.date_placeholder', defaultMessage: 'DD.MM.YYYY'});
+    return (
+        <TextField
+            {...commonProps}
+            value={value ?? ''}
+            placeholder={field.dataType === 'date' ? datePlaceholder : undefined}
+            keyboardType={field.dataType === 'text' ? 'default' : NUMERIC_KEYBOARD}
+            onChangeText={onChange}
+        />
+    );
+}

@@ -1,0 +1,44 @@
+import {useIntl} from 'react-intl';
+import {View} from 'react-native';
+
+import {GUTTER} from '@constants/theme';
+import {createStylesHook} from '@context/theme';
+import {useAppSelector} from '@hooks/store';
+import {commonMessages} from '@i18n/common_messages';
+import {selectIsOnline} from '@selectors/device';
+
+import {AppText} from './app_text';
+import {Button} from './button';
+
+type Props = {
+    onRetry: () => void;
+};
+
+const useStyles = createStylesHook((theme) => ({
+    banner: {flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, backgroundColor: theme.panel},
+    text: {flex: 1},
+}));
+
+/** Reports a failed refresh of data that is still shown. Offline, the connection banner says that instead. */
+export function StaleDataBanner({onRetry}: Props) {
+    const intl = useIntl();
+    const styles = useStyles();
+    const isOnline = useAppSelector(selectIsOnline);
+
+    return isOnline && (
+        <View style={styles.banner}>
+            <AppText
+                size='small'
+                style={styles.text}
+            >
+                {intl.formatMessage({id: 'stale_data.text', defaultMessage: 'Could not refresh. Showing saved data.'})}
+            </AppText>
+            <Button
+                label={intl.formatMessage(commonMessages.retry)}
+                variant='link'
+                isCompact={true}
+                onPress={onRetry}
+            />
+        </View>
+    );
+}

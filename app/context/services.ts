@@ -1,0 +1,13 @@
+import {createContext, useContext} from 'react';
+
+import type {Services} from '@typings/platform/services';
+
+export const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function useServices() {
+    const services = useContext(ServicesContext);
+    if (!services) {
+        throw new Error('useServices requires a ServicesContext provider');
+    }
+    return services;
+}

@@ -1,0 +1,49 @@
+import {addListener, isAnyOf} from '@reduxjs/toolkit';
+import {useEffect} from 'react';
+import {useIntl} from 'react-intl';
+
+import {useSnackBar} from '@context/snack_bar';
+import {formatError} from '@i18n/error_messages';
+import {outboxItemSaved, outboxItemSent} from '@store/outbox';
+
+import {useAppStore} from './store';
+import {useAppNavigation} from './use_app_navigation';
+
+import type {CreatedDocument} from '@typings/api';
+
+/** Shows a snack bar when the server files an upload or an outbox item fails. */
+export function useOutboxFeedback() {
+    const intl = useIntl();
+    const store = useAppStore();
+    const navigation = useAppNavigation();
+    const showSnackBar = useSnackBar();
+
+    useEffect(() => {
+        function announceDocument({documentId, displayId, folderName}: CreatedDocument) {
+            if (folderName === null) {
+                const text = intl.formatMessage({id: 'outbox.filed_hidden', defaultMessage: '{displayId} was filed in a folder that you cannot open.'}, {displayId});
+                showSnackBar({tone: 'success', text});
+                return;
+            }
+            showSnackBar({
+                tone: 'success',
+                text: intl.formatMessage({id: 'outbox.filed', defaultMessage: '{displayId} was filed in {folderName}.'}, {displayId, folderName}),
+                action: {
+                    label: intl.formatMessage({id: 'common.open', defaultMessage: 'Open'}),
+                    onPress: () => navigation.push('DocumentDetail', {documentId}),
+                },
+            });
+        }
+
+        return store.dispatch(addListener({
+            matcher: isAnyOf(outboxItemSent, outboxItemSaved),
+            effect(action) {
+                if (outboxItemSent.match(action) && 'displayId' in action.payload.response) {
+                    announceDocument(action.payload.response);
+                } else if (outboxItemSaved.match(action) && action.payload.state === 'failed' && action.payload.error) {
+                    showSnackBar({tone: 'error', text: formatError(intl, action.payload.error)});
+                }
+            },
+        }));
+    }, [intl, navigation, showSnackBar, store]);
+}

@@ -1,0 +1,65 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+
+import {useTheme} from '@context/theme';
+import {useAppSelector} from '@hooks/store';
+import {DocumentDetailScreen} from '@screens/document_detail/document_detail';
+import {ScanScreen} from '@screens/scan/scan';
+import {SignInScreen} from '@screens/sign_in/sign_in';
+import {SignInCodeScreen} from '@screens/sign_in/sign_in_code';
+import {selectCurrentUser} from '@selectors/session';
+
+import {TabNavigator} from './tab_navigator';
+
+import type {RootStackParamList} from '@typings/navigation';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+// Each screen renders its own header with the `Screen` component.
+const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
+
+const signedOutScreens = (
+    <>
+        <Stack.Screen
+            name='SignIn'
+            component={SignInScreen}
+        />
+        <Stack.Screen
+            name='SignInCode'
+            component={SignInCodeScreen}
+        />
+    </>
+);
+
+const signedInScreens = (
+    <>
+        <Stack.Screen
+            name='Tabs'
+            component={TabNavigator}
+        />
+        <Stack.Screen
+            name='DocumentDetail'
+            component={DocumentDetailScreen}
+        />
+        <Stack.Screen
+            name='Scan'
+            component={ScanScreen}
+        />
+    </>
+);
+
+export function RootNavigator() {
+    const theme = useTheme();
+    const isSignedIn = useAppSelector((state) => selectCurrentUser(state) !== undefined);
+
+    return (
+        <NavigationContainer theme={theme.isDark ? DarkTheme : DefaultTheme}>
+            <BottomSheetModalProvider>
+                <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+                    {isSignedIn ? signedInScreens : signedOutScreens}
+                </Stack.Navigator>
+            </BottomSheetModalProvider>
+        </NavigationContainer>
+    );
+}

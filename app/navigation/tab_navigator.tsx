@@ -1,0 +1,40 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+
+import {useDocumentTypes} from '@hooks/use_document_types';
+import {useOutboxFeedback} from '@hooks/use_outbox_feedback';
+import {DocumentsScreen} from '@screens/documents/documents';
+import {InboxScreen} from '@screens/inbox/inbox';
+import {ProfileScreen} from '@screens/profile/profile';
+
+import {TabBar} from './tab_bar';
+
+import type {TabParamList} from '@typings/navigation';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+    useOutboxFeedback();
+
+    // Loading the types at sign-in stores them, so that the first scan works offline.
+    useDocumentTypes();
+
+    return (
+        <Tab.Navigator
+            screenOptions={{headerShown: false}}
+            tabBar={(props) => <TabBar {...props}/>}
+        >
+            <Tab.Screen
+                name='Inbox'
+                component={InboxScreen}
+            />
+            <Tab.Screen
+                name='Documents'
+                component={DocumentsScreen}
+            />
+            <Tab.Screen
+                name='Profile'
+                component={ProfileScreen}
+            />
+        </Tab.Navigator>
+    );
+}

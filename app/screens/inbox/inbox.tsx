@@ -1,0 +1,29 @@
+import {useIntl} from 'react-intl';
+
+import {QueryView} from '@components/query_view';
+import {TabScreen} from '@components/tab_screen';
+import {useInbox} from '@hooks/use_inbox';
+import {tabMessages} from '@i18n/tab_messages';
+
+import {TaskList} from './components/task_list';
+
+export function InboxScreen() {
+    const intl = useIntl();
+    const inboxQuery = useInbox();
+
+    return (
+        <TabScreen
+            title={intl.formatMessage(tabMessages.Inbox)}
+            testID='inbox.screen'
+        >
+            <QueryView query={inboxQuery}>
+                {(tasks) => (
+                    <TaskList
+                        tasks={tasks}
+                        onRefresh={inboxQuery.refetch}
+                    />
+                )}
+            </QueryView>
+        </TabScreen>
+    );
+}
