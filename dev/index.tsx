@@ -1,0 +1,27 @@
+// The entry point of the browser preview. Query parameters: `apiUrl=<server>`, `camera=denied`.
+import './text_input_polyfill';
+
+import {registerRootComponent} from 'expo';
+
+import {createApp} from '@init/create_app';
+import {portableServices} from '@platform/portable_services';
+import {createUploader} from '@platform/uploader';
+
+import {subscribeToBrowserConnectivity} from './browser_connectivity';
+import {appendBrowserFile, browserFiles} from './browser_files';
+import {createFakeCamera} from './fake_camera';
+
+const options = new URLSearchParams(window.location.search);
+
+const {App} = createApp({
+    ...portableServices,
+    apiUrl: options.get('apiUrl') ?? portableServices.apiUrl,
+    uploadMultipart: createUploader(appendBrowserFile),
+    secureStorage: portableServices.storage,
+    files: browserFiles,
+    camera: createFakeCamera(options.get('camera') === 'denied' ? 'denied' : 'granted'),
+    openSystemSettings: async () => window.alert('A phone opens its settings here.'),
+    subscribeToConnectivity: subscribeToBrowserConnectivity,
+});
+
+registerRootComponent(App);
