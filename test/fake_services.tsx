@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {useImperativeHandle} from 'react';
+import {createElement, useImperativeHandle} from 'react';
 
 function createMemoryStorage() {
     const values = new Map();
@@ -29,9 +29,10 @@ function createFakeCamera() {
     let photoCount = 0;
     return {
         usePermission: () => ({status: 'granted'}),
-        Preview({ref}) {
+        useHasTorch: () => true,
+        Preview({ref, ...props}) {
             useImperativeHandle(ref, () => ({capturePhoto: async () => `file:///photo-${++photoCount}.jpg`}));
-            return null;
+            return createElement('FakeCameraPreview', {...props, testID: 'fake_camera.preview'});
         },
     };
 }
@@ -68,6 +69,7 @@ export function createFakeServices(server, overrides = {}) {
             decryptText: async (text, key) => Buffer.from(text.replace(key, ''), 'base64').toString(),
         },
         files: createFakeFiles(),
+        pickFile: async () => ({uri: 'file:///picked.pdf', name: 'Appendix.pdf', mimeType: 'application/pdf'}),
         camera: createFakeCamera(),
         images: {encodeJpeg: async (uri) => ({uri, width: 1654, height: 2339})},
         generateId: randomUUID,

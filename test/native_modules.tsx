@@ -6,6 +6,7 @@ jest.mock('@react-native-async-storage/async-storage', () => (
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('expo-localization', () => ({getLocales: () => [{languageCode: 'en'}]}));
 jest.mock('expo-crypto', () => require('./native/expo_crypto'));
+jest.mock('expo-document-picker', () => require('./native/expo_document_picker'));
 jest.mock('expo-file-system', () => require('./native/expo_file_system'));
 jest.mock('expo-image-manipulator', () => require('./native/expo_image_manipulator'));
 jest.mock('expo-secure-store', () => require('./native/expo_secure_store'));

@@ -9,6 +9,8 @@ export type OutboxFile = {
     mimeType: string;
 };
 
+export type NamedOutboxFile = OutboxFile & {name: string; byteCount: number};
+
 export type ScanPayload = {type: string; title: string; metadata: Metadata};
 
 export type TaskDecision =

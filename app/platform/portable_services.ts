@@ -4,6 +4,7 @@ import {getLocales} from 'expo-localization';
 
 import {cipher} from './cipher';
 import {subscribeToConnectivity, subscribeToForeground} from './device_state';
+import {pickFile} from './file_picker';
 import {images} from './images';
 
 import type {Services} from '@typings/platform/services';
@@ -15,6 +16,7 @@ export const portableServices = {
     storage: AsyncStorage,
     cipher,
     images,
+    pickFile,
     generateId: randomUUID,
     getDeviceLanguage: () => getLocales()[0].languageCode,
     subscribeToConnectivity,

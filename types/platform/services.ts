@@ -1,4 +1,5 @@
 import type {CameraService, ImageService} from './camera';
+import type {FilePicker} from './file_picker';
 import type {FileService} from './files';
 import type {Cipher, KeyValueStorage, ListableStorage} from './storage';
 import type {Uploader} from './uploads';
@@ -16,6 +17,7 @@ export type Services = {
     secureStorage: KeyValueStorage;
     cipher: Cipher;
     files: FileService;
+    pickFile: FilePicker;
     camera: CameraService;
     images: ImageService;
     generateId(): string;
