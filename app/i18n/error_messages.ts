@@ -10,6 +10,8 @@ const messages = defineMessages({
     document_type_not_found: {id: 'error.document_type_not_found', defaultMessage: 'This document type no longer exists. Choose another one.'},
     environment_inactive: {id: 'error.environment_inactive', defaultMessage: 'Your organisation has no active environment. Contact your administrator.'},
     environment_not_found: {id: 'error.environment_not_found', defaultMessage: 'There is no environment at this address. Check the spelling.'},
+    file_empty: {id: 'error.file_empty', defaultMessage: 'This file is empty.'},
+    file_too_large: {id: 'error.file_too_large', defaultMessage: 'A file can be up to 100 MB.'},
     internal_error: {id: 'error.internal_error', defaultMessage: 'Something went wrong. Try again in a moment.'},
     metadata_invalid: {id: 'error.metadata_invalid', defaultMessage: 'A required field is empty or a value is not valid.'},
     network_error: {id: 'error.network_error', defaultMessage: 'Cannot reach the server. Check your connection.'},

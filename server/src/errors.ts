@@ -15,11 +15,13 @@ export const STATUS_BY_ERROR_CODE = {
   task_not_open: 409,
   version_conflict: 409,
 
+  file_too_large: 413,
   page_too_large: 413,
   request_too_large: 413,
 
   document_type_not_found: 422,
   metadata_invalid: 422,
+  file_empty: 422,
   page_unreadable: 422,
   sign_in_code_invalid: 422,
   too_many_pages: 422,

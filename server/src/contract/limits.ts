@@ -2,6 +2,7 @@ const MEGABYTE = 1024 * 1024;
 
 export const MAX_SCAN_PAGE_COUNT = 30;
 export const MAX_PAGE_BYTES = 2 * MEGABYTE;
+export const MAX_FILE_BYTES = 100 * MEGABYTE;
 export const MAX_JSON_BODY_BYTES = MEGABYTE;
 export const MAX_IMAGE_PIXEL_COUNT = 100_000_000;
 
