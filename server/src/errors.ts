@@ -12,13 +12,19 @@ export const STATUS_BY_ERROR_CODE = {
   environment_not_found: 404,
   not_found: 404,
 
+  duplicate_value: 409,
+  last_administrator: 409,
+  option_in_use: 409,
+  record_in_use: 409,
   task_not_open: 409,
   version_conflict: 409,
 
   file_too_large: 413,
+  csv_too_large: 413,
   page_too_large: 413,
   request_too_large: 413,
 
+  csv_invalid: 422,
   document_type_not_found: 422,
   metadata_invalid: 422,
   file_empty: 422,
@@ -26,6 +32,7 @@ export const STATUS_BY_ERROR_CODE = {
   sign_in_code_invalid: 422,
   too_many_pages: 422,
   validation_failed: 422,
+  workflow_invalid: 422,
 
   too_many_code_attempts: 429,
   too_many_sign_in_codes: 429,
