@@ -2,6 +2,7 @@ import type { Sequelize } from 'sequelize';
 
 import type { Config } from '../config.ts';
 import { openDatabase } from '../database/connection.ts';
+import { initAiAction } from './ai-action.ts';
 import { initAuditEvent } from './audit-event.ts';
 import { initDepartment } from './department.ts';
 import { initDocument } from './document.ts';
@@ -36,6 +37,7 @@ const MODEL_INITIALIZERS = [
   initFolderRule,
   initWorkflow,
   initStage,
+  initAiAction,
   initDocument,
   initDocumentFile,
   initFilePage,
