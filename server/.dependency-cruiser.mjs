@@ -4,7 +4,7 @@ const LAYERS = [
   'modules/(admin|bulk|ai|filters)/',
   'modules/(ingestion|tasks|comments|discussions|search)/',
   'modules/documents/',
-  'modules/workflows/',
+  'modules/(workflows|conversations)/',
   'modules/(auth|users|folders|document-types|files|search-index|notifications|audit)/',
   '(http|jobs|realtime)/',
   'access/',

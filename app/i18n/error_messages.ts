@@ -18,6 +18,7 @@ const messages = defineMessages({
     not_found: {id: 'error.not_found', defaultMessage: 'This item no longer exists.'},
     page_too_large: {id: 'error.page_too_large', defaultMessage: 'A page can be up to 2 MB.'},
     page_unreadable: {id: 'error.page_unreadable', defaultMessage: 'Page {pageNumber} cannot be read. Scan it again.'},
+    participant_cannot_read: {id: 'error.participant_cannot_read', defaultMessage: 'One of the participants no longer has access to this document.'},
     request_timeout: {id: 'error.request_timeout', defaultMessage: 'The server took too long to answer.'},
     sign_in_code_invalid: {id: 'error.sign_in_code_invalid', defaultMessage: 'This code is wrong or has expired.'},
     storage_failed: {id: 'error.storage_failed', defaultMessage: 'Could not save on this device. Free up some space and try again.'},

@@ -29,6 +29,7 @@ export const STATUS_BY_ERROR_CODE = {
   metadata_invalid: 422,
   file_empty: 422,
   page_unreadable: 422,
+  participant_cannot_read: 422,
   sign_in_code_invalid: 422,
   too_many_pages: 422,
   validation_failed: 422,

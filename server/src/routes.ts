@@ -1,6 +1,8 @@
 import type { Route } from './http/define-route.ts';
 import { healthRoute } from './http/health-route.ts';
 import { authRoutes } from './modules/auth/routes.ts';
+import { commentRoutes } from './modules/comments/routes.ts';
+import { discussionRoutes } from './modules/discussions/routes.ts';
 import { documentTypeRoutes } from './modules/document-types/routes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
 import { folderRoutes } from './modules/folders/routes.ts';
@@ -17,4 +19,6 @@ export const routes: Route[] = [
   ...ingestionRoutes,
   ...documentRoutes,
   ...taskRoutes,
+  ...commentRoutes,
+  ...discussionRoutes,
 ];

@@ -11,6 +11,11 @@ export const MAX_FIELD_VALUE_LENGTH = 2000;
 export const MIN_REJECT_REASON_LENGTH = 5;
 export const MAX_NOTE_LENGTH = 2000;
 
+/** The limit of a comment and of a discussion message. */
+export const MAX_POST_LENGTH = 4000;
+export const MAX_INVITED_PARTICIPANT_COUNT = 100;
+export const MAX_READER_QUERY_LENGTH = 100;
+
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 

@@ -4,7 +4,9 @@ import type { Config } from '../config.ts';
 import { openDatabase } from '../database/connection.ts';
 import { initAiAction } from './ai-action.ts';
 import { initAuditEvent } from './audit-event.ts';
+import { initComment } from './comment.ts';
 import { initDepartment } from './department.ts';
+import { initDiscussion } from './discussion.ts';
 import { initDocument } from './document.ts';
 import { initDocumentFile } from './document-file.ts';
 import { initDocumentType } from './document-type.ts';
@@ -12,6 +14,7 @@ import { initEnvironment } from './environment.ts';
 import { initFilePage } from './file-page.ts';
 import { initFolder } from './folder.ts';
 import { initFolderRule } from './folder-rule.ts';
+import { initMessage } from './message.ts';
 import { initMovementEvent } from './movement-event.ts';
 import { initRole } from './role.ts';
 import { initSession } from './session.ts';
@@ -43,6 +46,9 @@ const MODEL_INITIALIZERS = [
   initFilePage,
   initTask,
   initMovementEvent,
+  initComment,
+  initDiscussion,
+  initMessage,
 ];
 
 /** Opens the connection pool and binds every model to it. */
