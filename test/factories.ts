@@ -111,6 +111,10 @@ export function buildDocumentDetail(overrides = {}) {
         fileKeys: [],
         files: [],
         textExtractionStatus: 'ready',
+        latestComments: [],
+        commentCount: 0,
+        discussions: [],
+        discussionCount: 0,
         movementEvents: [buildMovementEvent()],
         stages: [
             {id: 'stage-1', name: 'Legal review', order: 1, nextStageIds: ['stage-2']},
