@@ -2,6 +2,8 @@ import {randomUUID} from 'node:crypto';
 
 import {createElement, useImperativeHandle} from 'react';
 
+import {createFakeFiles} from './fake_files';
+
 function createMemoryStorage() {
     const values = new Map();
     return {
@@ -10,18 +12,6 @@ function createMemoryStorage() {
         setItem: async (key, value) => values.set(key, value),
         removeItem: async (key) => values.delete(key),
         getAllKeys: async () => [...values.keys()],
-    };
-}
-
-function createFakeFiles() {
-    const sourceUrisByPath = new Map();
-    return {
-        sourceUrisByPath,
-        importFile: async (uri, path) => sourceUrisByPath.set(path, uri),
-        getUri: async (path) => sourceUrisByPath.get(path),
-        getByteCount: async () => 1000,
-        deleteFile: async (path) => sourceUrisByPath.delete(path),
-        deleteTemporaryFile: async () => undefined,
     };
 }
 
