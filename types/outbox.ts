@@ -40,6 +40,9 @@ export type OutboxItem = NewOutboxItem & {
     createdAt: string;
     state: 'pending' | 'sending' | 'failed';
     attempts: number;
+
+    /** Epoch milliseconds of the next scheduled retry. */
+    retryAt?: number;
     error?: AppError;
 };
 

@@ -13,12 +13,14 @@ import {api} from '@client/rest/api';
 import {logError} from '@utils/logger';
 
 import {deviceSlice} from './device';
+import {documentCacheSlice} from './document_cache';
+import {draftsSlice} from './drafts';
 import {offlineSlice} from './offline';
 import {outboxSlice} from './outbox';
 import {sessionSlice} from './session';
 import {settingsSlice} from './settings';
 
-import type {EncryptedStorage} from './encrypted_storage';
+import type {PersistStorage} from './persist_storage';
 import type {RowStorage} from './row_storage';
 import type {ApiClient} from '@client/create_client';
 import type {CredentialStorage} from '@client/credential_storage';
@@ -29,6 +31,8 @@ const PERSISTED_SCHEMA_VERSION = 1;
 const rootReducer = combineSlices(
     api,
     deviceSlice,
+    documentCacheSlice,
+    draftsSlice,
     offlineSlice,
     outboxSlice,
     sessionSlice,
@@ -47,7 +51,7 @@ export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
 export type AppThunk<Value = void> = ThunkAction<Promise<Value>, RootState, ThunkExtra, UnknownAction>;
 export type StartListening = TypedStartListening<RootState, AppDispatch, ThunkExtra>;
 
-export function createStore(extra: ThunkExtra, storage: EncryptedStorage) {
+export function createStore(extra: ThunkExtra, storage: PersistStorage) {
     const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({extra});
     const reducer = persistReducer<RootState>({
         key: 'paraph',

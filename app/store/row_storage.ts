@@ -1,13 +1,18 @@
 import {logError} from '@utils/logger';
 
+import type {CacheEntry} from './document_cache';
 import type {EncryptedStorage} from './encrypted_storage';
 import type {User} from '@typings/api';
+import type {Draft, WriteReceipt} from '@typings/offline';
 import type {OutboxItem} from '@typings/outbox';
 
 const ROW_SCHEMA_VERSION = 1;
 
 type RowTypes = {
     outbox: OutboxItem;
+    draft: Draft;
+    receipts: {id: 'recent'; receipts: WriteReceipt[]};
+    document: CacheEntry;
 };
 
 type Collection = keyof RowTypes;
@@ -21,6 +26,16 @@ function getKeyPrefix(owner: RowOwner, collection: Collection) {
 
 /** Stores one record per storage key, scoped to a host and user. Unlike redux-persist, writes can be awaited. */
 export function createRowStorage(storage: EncryptedStorage) {
+    async function listKeysOfAllOwners(collection: Collection) {
+        const keyPattern = new RegExp(`^${getKeyPrefix({envHost: '[^/]+', id: '[^/]+'}, collection)}`);
+        return (await storage.getAllKeys()).filter((key) => keyPattern.test(key));
+    }
+
+    async function readRow<Name extends Collection>(key: string): Promise<RowTypes[Name] | undefined> {
+        const json = await storage.getItem(key);
+        return json ? JSON.parse(json).row : undefined;
+    }
+
     return {
         writeRow<Name extends Collection>(owner: RowOwner, collection: Name, row: RowTypes[Name]) {
             const json = JSON.stringify({schemaVersion: ROW_SCHEMA_VERSION, row});
@@ -34,18 +49,21 @@ export function createRowStorage(storage: EncryptedStorage) {
         /** An unreadable row is skipped and stays in storage, so that a later start can read it. */
         async readRows<Name extends Collection>(owner: RowOwner, collection: Name) {
             const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(getKeyPrefix(owner, collection)));
-            const rows: RowTypes[Name][] = [];
-            for (const key of keys) {
-                try {
-                    const json = await storage.getItem(key);
-                    if (json) {
-                        rows.push(JSON.parse(json).row);
-                    }
-                } catch (cause) {
-                    logError(`reading row ${key} failed`, cause);
-                }
-            }
-            return rows;
+            const rows = await Promise.all(keys.map((key) => readRow<Name>(key).catch((cause) => {
+                logError(`reading row ${key} failed`, cause);
+                return undefined;
+            })));
+            return rows.filter((row) => row !== undefined);
+        },
+
+        /** Rejects when a row is unreadable. */
+        async readRowsOfAllOwners<Name extends Collection>(collection: Name) {
+            const rows = await Promise.all((await listKeysOfAllOwners(collection)).map(readRow<Name>));
+            return rows.filter((row) => row !== undefined);
+        },
+
+        async deleteRowsOfAllOwners(collection: Collection) {
+            await Promise.all((await listKeysOfAllOwners(collection)).map(storage.removeItem));
         },
     };
 }
