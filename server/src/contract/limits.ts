@@ -16,6 +16,8 @@ export const MAX_POST_LENGTH = 4000;
 export const MAX_INVITED_PARTICIPANT_COUNT = 100;
 export const MAX_READER_QUERY_LENGTH = 100;
 
+export const MAX_BULK_ITEM_COUNT = 50;
+
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 
