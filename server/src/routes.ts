@@ -7,13 +7,17 @@ import { documentTypeRoutes } from './modules/document-types/routes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
 import { folderRoutes } from './modules/folders/routes.ts';
 import { ingestionRoutes } from './modules/ingestion/routes.ts';
+import { notificationRoutes } from './modules/notifications/routes.ts';
 import { taskRoutes } from './modules/tasks/routes.ts';
+import { ownSubstitutionsRoute } from './modules/users/own-substitutions-route.ts';
 import { userRoutes } from './modules/users/routes.ts';
 
 export const routes: Route[] = [
   healthRoute,
   ...authRoutes,
   ...userRoutes,
+  ownSubstitutionsRoute,
+  ...notificationRoutes,
   ...folderRoutes,
   ...documentTypeRoutes,
   ...ingestionRoutes,

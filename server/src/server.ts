@@ -11,6 +11,8 @@ import { healthRoute } from './http/health-route.ts';
 import { jobs } from './job-list.ts';
 import { startJobRunner } from './jobs/job-runner.ts';
 import { connectModels } from './models/connect-models.ts';
+import { loadVisibleNotification } from './modules/notifications/serialize-notification.ts';
+import { startSocketServer } from './realtime/start-socket-server.ts';
 import { routes } from './routes.ts';
 import type { Services } from './services.ts';
 
@@ -34,6 +36,10 @@ export async function startServer(
 
   const servedRoutes = config.PROCESS_ROLE === 'worker' ? [healthRoute] : routes;
   const httpServer = createServer(createExpressApp(servedRoutes, context, extensionRouter));
+  const socketServer =
+    config.PROCESS_ROLE === 'worker'
+      ? undefined
+      : await startSocketServer(httpServer, context, loadVisibleNotification);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const jobRunner = config.PROCESS_ROLE === 'api' ? undefined : await startJobRunner(jobs, context);
 
@@ -41,7 +47,7 @@ export async function startServer(
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
       const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-      await Promise.all([once(httpServer.close(), 'close'), jobRunner?.stop()]);
+      await Promise.all([once(httpServer.close(), 'close'), socketServer?.stop(), jobRunner?.stop()]);
       clearTimeout(timer);
       await database.close();
     },

@@ -6,6 +6,7 @@ import { initAiAction } from './ai-action.ts';
 import { initAuditEvent } from './audit-event.ts';
 import { initComment } from './comment.ts';
 import { initDepartment } from './department.ts';
+import { initDevice } from './device.ts';
 import { initDiscussion } from './discussion.ts';
 import { initDocument } from './document.ts';
 import { initDocumentFile } from './document-file.ts';
@@ -16,6 +17,7 @@ import { initFolder } from './folder.ts';
 import { initFolderRule } from './folder-rule.ts';
 import { initMessage } from './message.ts';
 import { initMovementEvent } from './movement-event.ts';
+import { initNotification } from './notification.ts';
 import { initRole } from './role.ts';
 import { initSession } from './session.ts';
 import { initSignInCode } from './sign-in-code.ts';
@@ -49,6 +51,8 @@ const MODEL_INITIALIZERS = [
   initComment,
   initDiscussion,
   initMessage,
+  initNotification,
+  initDevice,
 ];
 
 /** Opens the connection pool and binds every model to it. */

@@ -4,10 +4,14 @@ import type { Document } from '../../models/document.ts';
 import { MovementEvent } from '../../models/movement-event.ts';
 import type { User } from '../../models/user.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
+import { notifyMovement } from '../notifications/notify-movement.ts';
 
 export type MovementEventInput = Omit<CreationAttributes<MovementEvent>, 'id' | 'documentId' | 'actorId'>;
 
-/** Records one action in the timeline and the audit log. Call it last, when the document and its tasks are final. */
+/**
+ * Records one action in the timeline and the audit log, and notifies the users that it concerns.
+ * Call it last, when the document and its tasks are final.
+ */
 export async function recordMovementEvent(
   actor: User,
   document: Document,
@@ -15,6 +19,7 @@ export async function recordMovementEvent(
   transaction: Transaction,
 ): Promise<void> {
   const event = await MovementEvent.create({ ...input, documentId: document.id, actorId: actor.id }, { transaction });
+  await notifyMovement(actor, document, event, transaction);
   await recordAuditEvent(
     actor,
     {
