@@ -8,6 +8,7 @@ import { documentRoutes } from './modules/documents/routes.ts';
 import { folderRoutes } from './modules/folders/routes.ts';
 import { ingestionRoutes } from './modules/ingestion/routes.ts';
 import { notificationRoutes } from './modules/notifications/routes.ts';
+import { offlineRoutes } from './modules/offline/routes.ts';
 import { taskRoutes } from './modules/tasks/routes.ts';
 import { ownSubstitutionsRoute } from './modules/users/own-substitutions-route.ts';
 import { userRoutes } from './modules/users/routes.ts';
@@ -25,4 +26,5 @@ export const routes: Route[] = [
   ...taskRoutes,
   ...commentRoutes,
   ...discussionRoutes,
+  ...offlineRoutes,
 ];
