@@ -22,5 +22,5 @@ export function createApp(services: Services) {
         );
     }
 
-    return {App, runtime};
+    return {App, runtime, runBackgroundSync: runtime.runBackgroundSync};
 }
