@@ -13,6 +13,8 @@ export type RootStackParamList = {
     Tabs: NavigatorScreenParams<TabParamList> | undefined;
     DocumentDetail: {documentId: string};
     Scan: undefined;
+    Outbox: undefined;
+    RecentDocuments: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<RootStackParamList, Name>;

@@ -1,3 +1,4 @@
+import {OutboxButton} from './outbox_button';
 import {Screen, type ScreenProps} from './screen';
 
 /** The frame of a tab. The header buttons that all tabs share follow the tab's own `actions`. */
@@ -8,6 +9,7 @@ export function TabScreen({actions, ...screenProps}: ScreenProps) {
             actions={(
                 <>
                     {actions}
+                    <OutboxButton/>
                 </>
             )}
         />

@@ -5,6 +5,8 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useTheme} from '@context/theme';
 import {useAppSelector} from '@hooks/store';
 import {DocumentDetailScreen} from '@screens/document_detail/document_detail';
+import {OutboxScreen} from '@screens/outbox/outbox';
+import {RecentDocumentsScreen} from '@screens/recent_documents/recent_documents';
 import {ScanScreen} from '@screens/scan/scan';
 import {SignInScreen} from '@screens/sign_in/sign_in';
 import {SignInCodeScreen} from '@screens/sign_in/sign_in_code';
@@ -45,6 +47,14 @@ const signedInScreens = (
         <Stack.Screen
             name='Scan'
             component={ScanScreen}
+        />
+        <Stack.Screen
+            name='Outbox'
+            component={OutboxScreen}
+        />
+        <Stack.Screen
+            name='RecentDocuments'
+            component={RecentDocumentsScreen}
         />
     </>
 );
