@@ -24,10 +24,16 @@ type Upload = {
     onProgress: (fraction: number) => void;
 };
 
+type Sender<Data> = (connection: Connection) => Promise<Result<Data>>;
+
 export type ApiClient = ReturnType<typeof createClient>;
 
 function isSessionRefused(error: AppError | undefined) {
     return error?.status === 401 || error?.code === 'account_disabled';
+}
+
+function isSameAccount(current: Credentials | undefined, expected: Credentials) {
+    return current?.host === expected.host && current.userId === expected.userId;
 }
 
 export function createClient({services, credentialStorage, onSessionExpired}: ClientOptions) {
@@ -66,7 +72,7 @@ export function createClient({services, credentialStorage, onSessionExpired}: Cl
     /** Concurrent callers share one refresh. A request is never repeated with another user's tokens. */
     async function replaceCredentials(refused: Credentials): Promise<Result<Credentials>> {
         const current = getCredentials();
-        if (current?.userId !== refused.userId) {
+        if (!current || !isSameAccount(current, refused)) {
             return {error: NO_SESSION_ERROR};
         }
         if (current !== refused) {
@@ -78,20 +84,26 @@ export function createClient({services, credentialStorage, onSessionExpired}: Cl
         return pendingRefresh;
     }
 
-    /** Calls `send` with the current access token, and once more with a refreshed token after a 401. */
-    async function sendWithAccessToken<Data>(
-        send: (connection: Connection) => Promise<Result<Data>>,
-    ): Promise<Result<Data>> {
-        const credentials = getCredentials();
-        if (!credentials) {
-            return {error: NO_SESSION_ERROR};
-        }
+    async function sendWithRefresh<Data>(credentials: Credentials, send: Sender<Data>): Promise<Result<Data>> {
         const result = await send(getConnection(credentials));
         if (!isSessionRefused(result.error)) {
             return result;
         }
         const replacement = await replaceCredentials(credentials);
         return replacement.error ? {error: replacement.error} : send(getConnection(replacement.data));
+    }
+
+    /**
+     * Calls `send` with the current access token, and once more with a refreshed token after a 401.
+     * A response that arrives after its user signed out is dropped, so that nothing stores it.
+     */
+    async function sendWithAccessToken<Data>(send: Sender<Data>): Promise<Result<Data>> {
+        const credentials = getCredentials();
+        if (!credentials) {
+            return {error: NO_SESSION_ERROR};
+        }
+        const result = await sendWithRefresh(credentials, send);
+        return isSameAccount(getCredentials(), credentials) ? result : {error: NO_SESSION_ERROR};
     }
 
     function sendRequest<Data>(call: ApiCall<Data>) {

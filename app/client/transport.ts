@@ -15,9 +15,20 @@ function isErrorResponse(body: unknown): body is ErrorResponse {
     return typeof body === 'object' && body !== null && 'code' in body;
 }
 
-/** A response without an error code comes from a proxy or a captive portal, so it counts as an unreachable server. */
+function parseErrorBody(bodyText: string): unknown {
+    try {
+        return JSON.parse(bodyText);
+    } catch {
+        return undefined;
+    }
+}
+
+/** A response without an error code comes from a proxy. Except for its size limit, the server counts as unreachable. */
 function convertErrorResponse(status: number, body: unknown): AppError {
-    return isErrorResponse(body) ? {code: body.code, status, details: body.details} : {code: 'network_error'};
+    if (isErrorResponse(body)) {
+        return {code: body.code, status, details: body.details};
+    }
+    return status === 413 ? {code: 'request_too_large', status} : {code: 'network_error'};
 }
 
 /** Aborts `send` after REQUEST_TIMEOUT_MS without a call to `restartTimeout`. A rejection becomes an error result. */
@@ -56,7 +67,9 @@ export function sendMultipartRequest<Data>(upload: Uploader, request: Omit<Uploa
             request.onProgress(fraction);
         };
         const {status, bodyText} = await upload({...request, signal, onProgress});
-        const body = JSON.parse(bodyText);
-        return status < 300 ? {data: body} : {error: convertErrorResponse(status, body)};
+        if (status >= 300) {
+            return {error: convertErrorResponse(status, parseErrorBody(bodyText))};
+        }
+        return {data: JSON.parse(bodyText)};
     });
 }

@@ -3,9 +3,19 @@ import {createSelector} from '@reduxjs/toolkit';
 import {outboxAdapter} from '@store/outbox';
 
 import type {RootState} from '@store/create_store';
-import type {OutboxItem} from '@typings/outbox';
+import type {OutboxItem, OutboxItemOfKind} from '@typings/outbox';
 
 export const {selectAll: selectOutboxItems} = outboxAdapter.getSelectors((state: RootState) => state.outbox);
+
+export function selectOutboxItem(state: RootState, itemId: string | undefined) {
+    return itemId === undefined ? undefined : state.outbox.entities[itemId];
+}
+
+export const selectUploadProgress = (state: RootState, itemId: string) => state.outbox.progressById[itemId] ?? 0;
+
+export const selectSendingItems = createSelector(selectOutboxItems, (items) => (
+    items.filter((item) => item.state === 'sending')
+));
 
 /** Returns undefined for an item that creates a document. */
 export function getItemDocumentId({payload}: OutboxItem) {
@@ -13,22 +23,51 @@ export function getItemDocumentId({payload}: OutboxItem) {
 }
 
 /** Items of one document are sent in order. A failed item blocks only a task action, and only if it is one itself. */
-function isBlockedBy(item: OutboxItem, earlierItem: OutboxItem) {
-    const documentId = getItemDocumentId(item);
-    if (!documentId || documentId !== getItemDocumentId(earlierItem)) {
-        return false;
-    }
-    return earlierItem.state !== 'failed' || (earlierItem.kind === 'taskAction' && item.kind === 'taskAction');
-}
+export const selectSendableItems = createSelector(selectOutboxItems, (items) => {
+    const busyQueueIds = new Set<string>();
+    const queueIdsWithFailedAction = new Set<string>();
+    const sendableItems: OutboxItem[] = [];
 
-export const selectSendableItems = createSelector(selectOutboxItems, (items) => items.filter((item, index) => (
-    item.state === 'pending' && !items.slice(0, index).some((earlierItem) => isBlockedBy(item, earlierItem))
-)));
+    for (const item of items) {
+        const queueId = getItemDocumentId(item) ?? item.id;
+        if (item.kind === 'taskAction' && item.state === 'failed') {
+            queueIdsWithFailedAction.add(queueId);
+        }
+        if (item.state === 'failed' || (item.kind === 'taskAction' && queueIdsWithFailedAction.has(queueId))) {
+            continue;
+        }
+        if (item.state === 'pending' && !busyQueueIds.has(queueId)) {
+            sendableItems.push(item);
+        }
+        busyQueueIds.add(queueId);
+    }
+    return sendableItems;
+});
+
+/** A decision closes its task. A supplement leaves it open. */
+export function isDecision(item: OutboxItem): item is OutboxItemOfKind<'taskAction'> {
+    return item.kind === 'taskAction' && item.payload.action !== 'supplement';
+}
 
 /** Returns the queued or failed decision on a document. */
 export function selectQueuedDecision(state: RootState, documentId: string) {
-    const items = selectOutboxItems(state);
-    return items.find((item) => item.kind === 'taskAction' && item.payload.documentId === documentId);
+    return selectOutboxItems(state).filter(isDecision).find((item) => item.payload.documentId === documentId);
 }
 
-export const selectDecidedTaskIds = (state: RootState) => state.outbox.decidedTaskIds;
+export const selectWriteReceipts = (state: RootState) => state.outbox.receipts;
+
+/** Tasks whose decision the server accepted. They stay hidden while cached responses still list them. */
+export const selectDecidedTaskIds = createSelector(selectWriteReceipts, (receipts) => (
+    receipts.flatMap((receipt) => receipt.decidedTaskId ?? [])
+));
+
+/** Returns the version that the user's own accepted writes, and no one else's, have made of `shownVersion`. */
+export function selectVersionAfterOwnWrites(state: RootState, documentId: string, shownVersion: number) {
+    let version = shownVersion;
+    for (const receipt of selectWriteReceipts(state)) {
+        if (receipt.documentId === documentId && receipt.sentVersion === version) {
+            version = receipt.newVersion;
+        }
+    }
+    return version;
+}

@@ -4,6 +4,9 @@ const ENCRYPTION_KEY_NAME = 'paraph.encryption_key';
 
 export type EncryptedStorage = ReturnType<typeof createEncryptedStorage>;
 
+/** The value and the key were both read, but the key does not decrypt the value. */
+export class DecryptionError extends Error {}
+
 /** Wraps `services.storage` with encryption. The key stays in secure storage and survives sign-out. */
 export function createEncryptedStorage({storage, secureStorage, cipher}: Services) {
     let encryptionKey: string | null = null;
@@ -20,6 +23,12 @@ export function createEncryptedStorage({storage, secureStorage, cipher}: Service
         return encryptionKey;
     }
 
+    async function decryptValue(key: string, ciphertext: string) {
+        return cipher.decryptText(ciphertext, await loadEncryptionKey()).catch((cause) => {
+            throw new DecryptionError(`the value of key ${key} cannot be decrypted`, {cause});
+        });
+    }
+
     // Encryption is asynchronous, so without this queue a write could complete after a later delete.
     function runInOrder<Value>(operation: () => Promise<Value>) {
         const result = lastOperation.then(operation);
@@ -28,13 +37,12 @@ export function createEncryptedStorage({storage, secureStorage, cipher}: Service
     }
 
     return {
-        loadKey: () => runInOrder(loadEncryptionKey),
         getAllKeys: () => runInOrder(() => storage.getAllKeys()),
         removeItem: (key: string) => runInOrder(() => storage.removeItem(key)),
 
         getItem: (key: string) => runInOrder(async () => {
             const ciphertext = await storage.getItem(key);
-            return ciphertext === null ? null : cipher.decryptText(ciphertext, await loadEncryptionKey());
+            return ciphertext === null ? null : decryptValue(key, ciphertext);
         }),
 
         setItem: (key: string, value: string) => runInOrder(async () => {

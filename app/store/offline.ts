@@ -1,22 +1,28 @@
 import {createSlice} from '@reduxjs/toolkit';
 
 import {documentTypesApi} from '@client/rest/document_types';
+import {foldersApi} from '@client/rest/folders';
 import {tasksApi} from '@client/rest/tasks';
+import {MAX_STORED_RESPONSE_BYTES} from '@constants/cache_limits';
+import {takeWithinBudget} from '@utils/byte_budget';
 
+import {documentHidden} from './document_cache';
 import {sessionEnded} from './session';
 
 import type {Page} from '@client/rest/api';
-import type {DocumentType, InboxTask} from '@typings/api';
-
-/** Keeps the persisted state well under Android's limit of 2 MB per AsyncStorage row. */
-const MAX_STORED_TASK_COUNT = 200;
+import type {DocumentType, Folder, InboxTask} from '@typings/api';
 
 export type OfflineResponses = {
     inbox?: InboxTask[];
     documentTypes?: Page<DocumentType>;
+    folders?: Page<Folder>;
 };
 
 const initialState: OfflineResponses = {};
+
+function limitPage<Item>(page: Page<Item>) {
+    return {...page, items: takeWithinBudget(page.items, MAX_STORED_RESPONSE_BYTES)};
+}
 
 /** The last response of each endpoint that works offline. `useOfflineQuery` reads it. */
 export const offlineSlice = createSlice({
@@ -25,11 +31,17 @@ export const offlineSlice = createSlice({
     reducers: {},
     extraReducers(builder) {
         builder.addCase(sessionEnded, () => initialState);
+        builder.addCase(documentHidden, (state, {payload: documentId}) => {
+            state.inbox = state.inbox?.filter((task) => task.documentId !== documentId);
+        });
         builder.addMatcher(tasksApi.endpoints.getInbox.matchFulfilled, (state, {payload}) => {
-            state.inbox = payload.slice(0, MAX_STORED_TASK_COUNT);
+            state.inbox = takeWithinBudget(payload, MAX_STORED_RESPONSE_BYTES);
         });
         builder.addMatcher(documentTypesApi.endpoints.getDocumentTypes.matchFulfilled, (state, {payload}) => {
-            state.documentTypes = payload;
+            state.documentTypes = limitPage(payload);
+        });
+        builder.addMatcher(foldersApi.endpoints.getFolders.matchFulfilled, (state, {payload}) => {
+            state.folders = limitPage(payload);
         });
     },
 });
