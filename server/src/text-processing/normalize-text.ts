@@ -1,16 +1,14 @@
-const CYRILLIC_HOMOGLYPHS = 'авеікмнорстух';
-const LATIN_HOMOGLYPHS = 'abeikmhopctyx';
-const HOMOGLYPH_PATTERN = new RegExp(`[${CYRILLIC_HOMOGLYPHS}]`, 'g');
+import { convertHomoglyphsToLatin } from './homoglyphs.ts';
 
 /** Returns a comparison key that ignores letter case, spacing, dash and apostrophe variants, and homoglyphs. */
 export function normalizeText(text: string): string {
-  return text
+  const lowerCaseText = text
     .replaceAll('№', ' ') // NFKC would expand the sign to the letters "No".
     .normalize('NFKC')
-    .toLowerCase()
+    .toLowerCase();
+  return convertHomoglyphsToLatin(lowerCaseText)
     .replace(/[\p{Pd}−]/gu, '-')
     .replace(/[’ʼ‘`]/g, "'")
-    .replace(HOMOGLYPH_PATTERN, (letter) => LATIN_HOMOGLYPHS.charAt(CYRILLIC_HOMOGLYPHS.indexOf(letter)))
     .replace(/\s+/g, ' ')
     .trim();
 }
