@@ -18,6 +18,10 @@ export const MAX_READER_QUERY_LENGTH = 100;
 
 export const MAX_BULK_ITEM_COUNT = 50;
 
+export const MAX_SEARCH_QUERY_LENGTH = 500;
+export const MAX_FILTER_NAME_LENGTH = 60;
+export const MAX_SAVED_FILTER_COUNT = 50;
+
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 

@@ -2,6 +2,7 @@ import type { Transaction } from 'sequelize';
 
 import type { Document } from '../../models/document.ts';
 import type { User } from '../../models/user.ts';
+import { indexDocument } from '../search-index/index-document.ts';
 import { recordMovementEvent, type MovementEventInput } from '../workflows/record-movement-event.ts';
 import type { DocumentWriteResult } from './schemas.ts';
 
@@ -14,6 +15,7 @@ export async function saveDocumentVersion(
 ): Promise<DocumentWriteResult> {
   document.set({ version: document.version + 1, updatedAt: new Date() });
   await document.save({ transaction });
+  await indexDocument(document, transaction);
   await recordMovementEvent(actor, document, event, transaction);
   return { documentId: document.id, version: document.version };
 }

@@ -11,6 +11,7 @@ import type { User } from '../../models/user.ts';
 import { addDocumentFile } from '../documents/add-document-file.ts';
 import type { StoredFile } from '../files/store-file.ts';
 import { selectFolderId } from '../folders/folder-rules.ts';
+import { indexDocument } from '../search-index/index-document.ts';
 import { recordMovementEvent } from '../workflows/record-movement-event.ts';
 import { startWorkflow } from '../workflows/stage-transitions.ts';
 
@@ -70,6 +71,7 @@ export async function createDocument(owner: User, input: NewDocument, transactio
     await startWorkflow(document, transaction);
     await document.save({ transaction });
   }
+  await indexDocument(document, transaction);
   await recordMovementEvent(owner, document, { action: 'created', at: createdAt }, transaction);
   return document;
 }
