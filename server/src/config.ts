@@ -18,11 +18,21 @@ export type Config = z.infer<typeof configSchema>;
 export class ConfigError extends Error {}
 
 /** Validates environment variables. The error names each invalid variable and omits values, which can be secrets. */
-export function parseConfig(variables: Record<string, string | undefined>): Config {
-  const result = configSchema.safeParse(variables);
+function parseVariables<Output>(schema: z.ZodType<Output>, variables: NodeJS.ProcessEnv): Output {
+  const result = schema.safeParse(variables);
   if (!result.success) {
     const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
     throw new ConfigError(['Invalid configuration:', ...lines].join('\n'));
   }
   return result.data;
+}
+
+export function parseConfig(variables: NodeJS.ProcessEnv): Config {
+  return parseVariables(configSchema, variables);
+}
+
+/** For commands that use only the database. */
+export function parseDatabaseConfig(variables: NodeJS.ProcessEnv) {
+  const { DATABASE_URL, DATABASE_POOL_SIZE } = configSchema.shape;
+  return parseVariables(z.object({ DATABASE_URL, DATABASE_POOL_SIZE }), variables);
 }

@@ -37,6 +37,7 @@ export const STATUS_BY_ERROR_CODE = {
   file_empty: 422,
   page_unreadable: 422,
   participant_cannot_read: 422,
+  reference_not_found: 422,
   sign_in_code_invalid: 422,
   supplement_empty: 422,
   too_many_pages: 422,
