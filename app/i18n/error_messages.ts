@@ -12,6 +12,7 @@ const messages = defineMessages({
     environment_not_found: {id: 'error.environment_not_found', defaultMessage: 'There is no environment at this address. Check the spelling.'},
     file_empty: {id: 'error.file_empty', defaultMessage: 'This file is empty.'},
     file_too_large: {id: 'error.file_too_large', defaultMessage: 'A file can be up to 100 MB.'},
+    image_too_large: {id: 'error.image_too_large', defaultMessage: 'An image can be up to 100 megapixels.'},
     internal_error: {id: 'error.internal_error', defaultMessage: 'Something went wrong. Try again in a moment.'},
     metadata_invalid: {id: 'error.metadata_invalid', defaultMessage: 'A required field is empty or a value is not valid.'},
     network_error: {id: 'error.network_error', defaultMessage: 'Cannot reach the server. Check your connection.'},
@@ -19,6 +20,7 @@ const messages = defineMessages({
     page_too_large: {id: 'error.page_too_large', defaultMessage: 'A page can be up to 2 MB.'},
     page_unreadable: {id: 'error.page_unreadable', defaultMessage: 'Page {pageNumber} cannot be read. Scan it again.'},
     participant_cannot_read: {id: 'error.participant_cannot_read', defaultMessage: 'One of the participants no longer has access to this document.'},
+    preview_unavailable: {id: 'error.preview_unavailable', defaultMessage: 'This file has no preview. You can still download it.'},
     request_timeout: {id: 'error.request_timeout', defaultMessage: 'The server took too long to answer.'},
     sign_in_code_invalid: {id: 'error.sign_in_code_invalid', defaultMessage: 'This code is wrong or has expired.'},
     storage_failed: {id: 'error.storage_failed', defaultMessage: 'Could not save on this device. Free up some space and try again.'},
@@ -28,6 +30,7 @@ const messages = defineMessages({
     too_many_pages: {id: 'error.too_many_pages', defaultMessage: 'A scan can have up to 30 pages.'},
     too_many_sign_in_codes: {id: 'error.too_many_sign_in_codes', defaultMessage: 'Too many codes were requested. Try again in 15 minutes.'},
     unauthenticated: {id: 'error.unauthenticated', defaultMessage: 'Your session has ended. Sign in again.'},
+    unpacked_file_too_large: {id: 'error.unpacked_file_too_large', defaultMessage: 'An Office file can be up to 500 MB when unpacked.'},
     validation_failed: {id: 'error.validation_failed', defaultMessage: 'Some of the entered values are not valid.'},
     version_conflict: {id: 'error.version_conflict', defaultMessage: 'Document changed by someone else.'},
 });

@@ -26,8 +26,10 @@ export const STATUS_BY_ERROR_CODE = {
 
   file_too_large: 413,
   csv_too_large: 413,
+  image_too_large: 413,
   page_too_large: 413,
   request_too_large: 413,
+  unpacked_file_too_large: 413,
 
   csv_invalid: 422,
   assignee_not_eligible: 422,
@@ -38,6 +40,7 @@ export const STATUS_BY_ERROR_CODE = {
   page_unreadable: 422,
   participant_cannot_read: 422,
   reference_not_found: 422,
+  preview_unavailable: 422,
   sign_in_code_invalid: 422,
   supplement_empty: 422,
   too_many_pages: 422,

@@ -13,6 +13,7 @@ import { initDocumentFile } from './document-file.ts';
 import { initDocumentType } from './document-type.ts';
 import { initEnvironment } from './environment.ts';
 import { initFilePage } from './file-page.ts';
+import { initFileThumbnail } from './file-thumbnail.ts';
 import { initFolder } from './folder.ts';
 import { initFolderRule } from './folder-rule.ts';
 import { initMessage } from './message.ts';
@@ -46,6 +47,7 @@ const MODEL_INITIALIZERS = [
   initDocument,
   initDocumentFile,
   initFilePage,
+  initFileThumbnail,
   initTask,
   initMovementEvent,
   initComment,
