@@ -1,4 +1,5 @@
 // The entry point of the browser preview. Query parameters: `apiUrl=<server>`, `camera=denied`.
+// `notifications=granted` or `notifications=denied` presets that permission, and `link=paraph://...` opens a link.
 import './text_input_polyfill';
 
 import {registerRootComponent} from 'expo';
@@ -10,6 +11,7 @@ import {createUploader} from '@platform/uploader';
 import {subscribeToBrowserConnectivity} from './browser_connectivity';
 import {appendBrowserFile, browserFiles} from './browser_files';
 import {createFakeCamera} from './fake_camera';
+import {createFakeLinks, createFakeNotifications, parsePermission} from './fake_notifications';
 
 const options = new URLSearchParams(window.location.search);
 
@@ -21,6 +23,8 @@ const {App} = createApp({
     files: browserFiles,
     camera: createFakeCamera(options.get('camera') === 'denied' ? 'denied' : 'granted'),
     openSystemSettings: async () => window.alert('A phone opens its settings here.'),
+    notifications: createFakeNotifications(parsePermission(options.get('notifications'))),
+    subscribeToLinks: createFakeLinks(options.get('link')),
     subscribeToConnectivity: subscribeToBrowserConnectivity,
 });
 

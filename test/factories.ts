@@ -85,6 +85,26 @@ export function buildTask({document = buildDocument(), ...overrides} = {}) {
     };
 }
 
+export function buildNotification(overrides = {}) {
+    return {
+        id: randomUUID(),
+        userId: 'user-1',
+        kind: 'task',
+        event: 'assigned',
+        headline: 'New task',
+        text: 'New task: DOC-2025-00412 · Legal review',
+        displayId: 'DOC-2025-00412',
+        documentId: randomUUID(),
+        discussionId: null,
+        documentTitle: 'Cable supply contract',
+        stageName: 'Legal review',
+        actorName: 'Taras Shevchuk',
+        read: false,
+        createdAt: '2025-03-01T09:30:00.000Z',
+        ...overrides,
+    };
+}
+
 export function buildMovementEvent(overrides = {}) {
     return {
         id: randomUUID(),

@@ -2,6 +2,9 @@ import {randomUUID} from 'node:crypto';
 
 import {createElement, useImperativeHandle} from 'react';
 
+import {createFakeLinks, createFakeNotifications} from '../dev/fake_notifications';
+import {createFakePushGateway} from '../dev/fake_push_gateway';
+
 import {createFakeFiles} from './fake_files';
 
 function createMemoryStorage() {
@@ -62,6 +65,9 @@ export function createFakeServices(server, overrides = {}) {
         pickFile: async () => ({uri: 'file:///picked.pdf', name: 'Appendix.pdf', mimeType: 'application/pdf'}),
         camera: createFakeCamera(),
         images: {encodeJpeg: async (uri) => ({uri, width: 1654, height: 2339})},
+        notifications: createFakeNotifications('granted'),
+        pushGateway: createFakePushGateway(),
+        subscribeToLinks: createFakeLinks(null),
         generateId: randomUUID,
         getDeviceLanguage: () => 'en',
         openSystemSettings: async () => undefined,

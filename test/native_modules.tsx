@@ -9,6 +9,7 @@ jest.mock('expo-crypto', () => require('./native/expo_crypto'));
 jest.mock('expo-document-picker', () => require('./native/expo_document_picker'));
 jest.mock('expo-file-system', () => require('./native/expo_file_system'));
 jest.mock('expo-image-manipulator', () => require('./native/expo_image_manipulator'));
+jest.mock('expo-notifications', () => require('./native/expo_notifications'));
 jest.mock('expo-secure-store', () => require('./native/expo_secure_store'));
 jest.mock('expo-sharing', () => require('./native/expo_sharing'));
 jest.mock('react-native-vision-camera', () => require('./native/vision_camera'));

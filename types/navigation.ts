@@ -13,6 +13,7 @@ export type RootStackParamList = {
     Tabs: NavigatorScreenParams<TabParamList> | undefined;
     DocumentDetail: {documentId: string};
     Scan: undefined;
+    Notifications: undefined;
     Outbox: undefined;
     RecentDocuments: undefined;
 };

@@ -1,3 +1,4 @@
+import {NotificationBell} from './notification_bell';
 import {OutboxButton} from './outbox_button';
 import {Screen, type ScreenProps} from './screen';
 
@@ -10,6 +11,7 @@ export function TabScreen({actions, ...screenProps}: ScreenProps) {
                 <>
                     {actions}
                     <OutboxButton/>
+                    <NotificationBell/>
                 </>
             )}
         />

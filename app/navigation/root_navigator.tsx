@@ -5,6 +5,7 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useTheme} from '@context/theme';
 import {useAppSelector} from '@hooks/store';
 import {DocumentDetailScreen} from '@screens/document_detail/document_detail';
+import {NotificationsScreen} from '@screens/notifications/notifications';
 import {OutboxScreen} from '@screens/outbox/outbox';
 import {RecentDocumentsScreen} from '@screens/recent_documents/recent_documents';
 import {ScanScreen} from '@screens/scan/scan';
@@ -12,6 +13,8 @@ import {SignInScreen} from '@screens/sign_in/sign_in';
 import {SignInCodeScreen} from '@screens/sign_in/sign_in_code';
 import {selectCurrentUser} from '@selectors/session';
 
+import {NotificationOverlay} from './notification_overlay';
+import {useLinkSubscription} from './pending_link';
 import {TabNavigator} from './tab_navigator';
 
 import type {RootStackParamList} from '@typings/navigation';
@@ -49,6 +52,10 @@ const signedInScreens = (
             component={ScanScreen}
         />
         <Stack.Screen
+            name='Notifications'
+            component={NotificationsScreen}
+        />
+        <Stack.Screen
             name='Outbox'
             component={OutboxScreen}
         />
@@ -62,6 +69,7 @@ const signedInScreens = (
 export function RootNavigator() {
     const theme = useTheme();
     const isSignedIn = useAppSelector((state) => selectCurrentUser(state) !== undefined);
+    useLinkSubscription();
 
     return (
         <NavigationContainer theme={theme.isDark ? DarkTheme : DefaultTheme}>
@@ -69,6 +77,7 @@ export function RootNavigator() {
                 <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
                     {isSignedIn ? signedInScreens : signedOutScreens}
                 </Stack.Navigator>
+                <NotificationOverlay/>
             </BottomSheetModalProvider>
         </NavigationContainer>
     );

@@ -6,6 +6,7 @@ import {DocumentsScreen} from '@screens/documents/documents';
 import {InboxScreen} from '@screens/inbox/inbox';
 import {ProfileScreen} from '@screens/profile/profile';
 
+import {usePendingLink} from './pending_link';
 import {TabBar} from './tab_bar';
 
 import type {TabParamList} from '@typings/navigation';
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
     useOutboxFeedback();
+    usePendingLink();
 
     // Loading the types at sign-in stores them, so that the first scan works offline.
     useDocumentTypes();

@@ -2,6 +2,8 @@ import {Linking} from 'react-native';
 
 import {camera} from './camera';
 import {files} from './files';
+import {subscribeToLinks} from './links';
+import {notifications} from './notifications';
 import {portableServices} from './portable_services';
 import {secureStorage} from './secure_storage';
 import {appendNativeFile, createUploader} from './uploader';
@@ -14,5 +16,7 @@ export const nativeServices: Services = {
     secureStorage,
     files,
     camera,
+    notifications,
+    subscribeToLinks,
     openSystemSettings: () => Linking.openSettings(),
 };

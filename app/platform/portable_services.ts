@@ -13,6 +13,7 @@ import type {Services} from '@typings/platform/services';
 export const portableServices = {
     apiUrl: process.env.EXPO_PUBLIC_API_URL,
     fetch: (request) => fetch(request),
+    openWebSocket: (url) => new WebSocket(url),
     storage: AsyncStorage,
     cipher,
     images,

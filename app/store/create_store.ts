@@ -15,6 +15,7 @@ import {logError} from '@utils/logger';
 import {deviceSlice} from './device';
 import {documentCacheSlice} from './document_cache';
 import {draftsSlice} from './drafts';
+import {notificationsSlice} from './notifications';
 import {offlineSlice} from './offline';
 import {outboxSlice} from './outbox';
 import {sessionSlice} from './session';
@@ -33,6 +34,7 @@ const rootReducer = combineSlices(
     deviceSlice,
     documentCacheSlice,
     draftsSlice,
+    notificationsSlice,
     offlineSlice,
     outboxSlice,
     sessionSlice,

@@ -10,6 +10,7 @@ const ROW_SCHEMA_VERSION = 1;
 
 type RowTypes = {
     outbox: OutboxItem;
+    presentedNotification: {id: string; createdAt: string};
     draft: Draft;
     receipts: {id: 'recent'; receipts: WriteReceipt[]};
     document: CacheEntry;

@@ -2,6 +2,8 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 type SettingsState = {
     theme: 'system' | 'light' | 'dark';
+    installationId?: string;
+    isNotificationPromptAnswered?: boolean;
 };
 
 const initialState: SettingsState = {theme: 'system'};

@@ -1,6 +1,7 @@
 import type {CameraService, ImageService} from './camera';
 import type {FilePicker} from './file_picker';
 import type {FileService} from './files';
+import type {NotificationService, PushGateway} from './notifications';
 import type {Cipher, KeyValueStorage, ListableStorage} from './storage';
 import type {Uploader} from './uploads';
 
@@ -12,6 +13,7 @@ export type Services = {
     /** Replaces `https://<host>` in development builds. */
     apiUrl?: string;
     fetch: (request: Request) => Promise<Response>;
+    openWebSocket: (url: string) => WebSocket;
     uploadMultipart: Uploader;
     storage: ListableStorage;
     secureStorage: KeyValueStorage;
@@ -20,9 +22,14 @@ export type Services = {
     pickFile: FilePicker;
     camera: CameraService;
     images: ImageService;
+    notifications: NotificationService;
+
+    /** Replaces the gateway that connects to the server. */
+    pushGateway?: PushGateway;
     generateId(): string;
     getDeviceLanguage(): string | null;
     openSystemSettings(): Promise<void>;
     subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe;
     subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+    subscribeToLinks(listener: (url: string) => void): Unsubscribe;
 };

@@ -7,7 +7,7 @@ import type {AppError} from '@typings/result';
 /** The root of all endpoints. Each resource file adds its own with `injectEndpoints`. */
 export const api = createApi({
     baseQuery: fakeBaseQuery<AppError>(),
-    tagTypes: ['Inbox', 'Folders', 'DocumentList', 'Document'],
+    tagTypes: ['Inbox', 'Notifications', 'Folders', 'DocumentList', 'Document'],
     refetchOnMountOrArgChange: true,
     refetchOnFocus: true,
     refetchOnReconnect: true,
