@@ -1,5 +1,7 @@
 import type { Route } from './http/define-route.ts';
 import { healthRoute } from './http/health-route.ts';
+import { adminRoutes } from './modules/admin/routes.ts';
+import { auditRoutes } from './modules/audit/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { commentRoutes } from './modules/comments/routes.ts';
 import { discussionRoutes } from './modules/discussions/routes.ts';
@@ -27,4 +29,6 @@ export const routes: Route[] = [
   ...commentRoutes,
   ...discussionRoutes,
   ...offlineRoutes,
+  ...adminRoutes,
+  ...auditRoutes,
 ];

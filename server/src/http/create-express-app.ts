@@ -6,6 +6,7 @@ import { MAX_JSON_BODY_BYTES } from '../contract/limits.ts';
 import { ApiError } from '../errors.ts';
 import type { ServerContext } from '../services.ts';
 import type { Route } from './define-route.ts';
+import { createConsoleRouter } from './serve-console.ts';
 
 /** Headers, query strings and bodies can hold tokens, codes and document content, so the log omits them. */
 const LOG_SERIALIZERS = {
@@ -48,6 +49,7 @@ export function createExpressApp(routes: Route[], context: ServerContext, extens
     app.use(extensionRouter);
   }
   app.use(helmet());
+  app.use('/console', createConsoleRouter());
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
 
   for (const route of routes) {
