@@ -5,6 +5,7 @@ export class Department extends Model<InferAttributes<Department>, InferCreation
   declare id: CreationOptional<string>;
   declare environmentId: string;
   declare name: string;
+  declare version: CreationOptional<number>;
 }
 
 export function initDepartment(sequelize: Sequelize): void {
@@ -13,6 +14,7 @@ export function initDepartment(sequelize: Sequelize): void {
       id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
       environmentId: DataTypes.UUID,
       name: DataTypes.TEXT,
+      version: { type: DataTypes.INTEGER, defaultValue: 1 },
     },
     { sequelize },
   );

@@ -10,6 +10,8 @@ export class DocumentType extends Model<InferAttributes<DocumentType>, InferCrea
   declare name: string;
   declare defaultFolderId: string;
   declare fields: FieldDefinition[];
+  /** Increases with each change of the type, its folder rules or its workflow. */
+  declare version: CreationOptional<number>;
 }
 
 export function initDocumentType(sequelize: Sequelize): void {
@@ -21,6 +23,7 @@ export function initDocumentType(sequelize: Sequelize): void {
       name: DataTypes.TEXT,
       defaultFolderId: DataTypes.UUID,
       fields: DataTypes.JSONB,
+      version: { type: DataTypes.INTEGER, defaultValue: 1 },
     },
     { sequelize },
   );

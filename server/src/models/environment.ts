@@ -10,6 +10,7 @@ export class Environment extends Model<InferAttributes<Environment>, InferCreati
   declare active: CreationOptional<boolean>;
   declare requireAppLock: CreationOptional<boolean>;
   declare blockScreenCapture: CreationOptional<boolean>;
+  declare version: CreationOptional<number>;
 }
 
 export function initEnvironment(sequelize: Sequelize): void {
@@ -22,6 +23,7 @@ export function initEnvironment(sequelize: Sequelize): void {
       active: { type: DataTypes.BOOLEAN, defaultValue: true },
       requireAppLock: { type: DataTypes.BOOLEAN, defaultValue: false },
       blockScreenCapture: { type: DataTypes.BOOLEAN, defaultValue: false },
+      version: { type: DataTypes.INTEGER, defaultValue: 1 },
     },
     { sequelize },
   );

@@ -10,6 +10,7 @@ export class Folder extends Model<InferAttributes<Folder>, InferCreationAttribut
   declare allowedDepartments: CreationOptional<string[]>;
   declare writeRoles: CreationOptional<string[]>;
   declare writeDepartments: CreationOptional<string[]>;
+  declare version: CreationOptional<number>;
 }
 
 export function initFolder(sequelize: Sequelize): void {
@@ -23,6 +24,7 @@ export function initFolder(sequelize: Sequelize): void {
       allowedDepartments: { type: DataTypes.ARRAY(DataTypes.UUID), defaultValue: [] },
       writeRoles: { type: DataTypes.ARRAY(DataTypes.TEXT), defaultValue: [] },
       writeDepartments: { type: DataTypes.ARRAY(DataTypes.UUID), defaultValue: [] },
+      version: { type: DataTypes.INTEGER, defaultValue: 1 },
     },
     { sequelize },
   );

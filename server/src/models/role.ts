@@ -7,6 +7,7 @@ export class Role extends Model<InferAttributes<Role>, InferCreationAttributes<R
   /** The value stored in `User.roles`, folder access lists and `Stage.assigneeRole`. */
   declare key: string;
   declare name: string;
+  declare version: CreationOptional<number>;
 }
 
 export function initRole(sequelize: Sequelize): void {
@@ -16,6 +17,7 @@ export function initRole(sequelize: Sequelize): void {
       environmentId: DataTypes.UUID,
       key: DataTypes.TEXT,
       name: DataTypes.TEXT,
+      version: { type: DataTypes.INTEGER, defaultValue: 1 },
     },
     { sequelize },
   );

@@ -20,6 +20,8 @@ export class User extends Model<InferAttributes<User>, InferCreationAttributes<U
   declare notifyPrefs: CreationOptional<NotifyPrefs>;
   declare isAdministrator: CreationOptional<boolean>;
   declare active: CreationOptional<boolean>;
+  /** Increases with each change by an administrator, including a change of substitutions. */
+  declare version: CreationOptional<number>;
 
   declare environment: NonAttribute<Environment>;
 }
@@ -38,6 +40,7 @@ export function initUser(sequelize: Sequelize): void {
       notifyPrefs: { type: DataTypes.JSONB, defaultValue: { task: true, approval: true, comment: true, status: true } },
       isAdministrator: { type: DataTypes.BOOLEAN, defaultValue: false },
       active: { type: DataTypes.BOOLEAN, defaultValue: true },
+      version: { type: DataTypes.INTEGER, defaultValue: 1 },
     },
     { sequelize },
   );

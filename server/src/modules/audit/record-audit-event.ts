@@ -15,10 +15,15 @@ interface AuditEventInput {
   details?: AuditDetails;
 }
 
-export async function recordAuditEvent(
+export async function recordAuditEvents(
   actor: AuditActor,
-  input: AuditEventInput,
+  inputs: AuditEventInput[],
   transaction?: Transaction,
 ): Promise<void> {
-  await AuditEvent.create({ ...input, environmentId: actor.environmentId, actorId: actor.id }, { transaction });
+  const rows = inputs.map((input) => ({ ...input, environmentId: actor.environmentId, actorId: actor.id }));
+  await AuditEvent.bulkCreate(rows, { returning: false, transaction });
+}
+
+export function recordAuditEvent(actor: AuditActor, input: AuditEventInput, transaction?: Transaction): Promise<void> {
+  return recordAuditEvents(actor, [input], transaction);
 }
