@@ -1,5 +1,7 @@
 import type { Job } from './jobs/job.ts';
 import { sendSignInCodeJob } from './modules/auth/send-sign-in-code-job.ts';
+import { extractTextJob } from './modules/documents/text-extraction/extract-text-job.ts';
+import { recognizeTextJob } from './modules/documents/text-extraction/recognize-text-job.ts';
 import { notificationJobs } from './modules/notifications/jobs.ts';
 
-export const jobs: Job[] = [sendSignInCodeJob, ...notificationJobs];
+export const jobs: Job[] = [sendSignInCodeJob, extractTextJob, recognizeTextJob, ...notificationJobs];

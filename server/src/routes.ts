@@ -6,6 +6,7 @@ import { authRoutes } from './modules/auth/routes.ts';
 import { commentRoutes } from './modules/comments/routes.ts';
 import { discussionRoutes } from './modules/discussions/routes.ts';
 import { documentTypeRoutes } from './modules/document-types/routes.ts';
+import { documentFileRoutes } from './modules/documents/file-routes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
 import { folderRoutes } from './modules/folders/routes.ts';
 import { ingestionRoutes } from './modules/ingestion/routes.ts';
@@ -25,6 +26,7 @@ export const routes: Route[] = [
   ...documentTypeRoutes,
   ...ingestionRoutes,
   ...documentRoutes,
+  ...documentFileRoutes,
   ...taskRoutes,
   ...commentRoutes,
   ...discussionRoutes,
