@@ -1,4 +1,4 @@
-import type {CreatedDocument, DocumentWriteResult} from './api';
+import type {Comment, CreatedDocument, DocumentWriteResult, Message} from './api';
 import type {AppError} from './result';
 import type {Metadata} from '@contract/field-values';
 
@@ -21,6 +21,8 @@ export type TaskActionPayload = TaskDecision & {documentId: string; taskId: stri
 
 type OutboxRequest =
     | {kind: 'scan'; payload: ScanPayload}
+    | {kind: 'comment'; payload: {documentId: string; body: string}}
+    | {kind: 'message'; payload: {documentId: string; discussionId: string; body: string}}
     | {kind: 'taskAction'; payload: TaskActionPayload};
 
 export type NewOutboxItem = OutboxRequest & {
@@ -48,4 +50,4 @@ export type OutboxItem = NewOutboxItem & {
 
 export type OutboxItemOfKind<Kind extends OutboxItem['kind']> = Extract<OutboxItem, {kind: Kind}>;
 
-export type OutboxResponse = CreatedDocument | DocumentWriteResult;
+export type OutboxResponse = CreatedDocument | DocumentWriteResult | Comment | Message;

@@ -1,3 +1,5 @@
+import {sendComment} from './comments';
+import {sendMessage} from './discussions';
 import {sendScan} from './ingestion';
 import {sendTaskAction} from './tasks';
 
@@ -13,6 +15,10 @@ export function sendOutboxRequest(
     switch (item.kind) {
         case 'scan':
             return sendScan(client, item, onProgress);
+        case 'comment':
+            return sendComment(client, item);
+        case 'message':
+            return sendMessage(client, item);
         case 'taskAction':
             return sendTaskAction(client, item);
     }
