@@ -11,6 +11,8 @@ import {startCacheManager} from '@managers/cache_manager';
 import {startDeviceManager} from '@managers/device_manager';
 import {startNotificationCentreManager} from '@managers/notification_centre_manager';
 import {startOutboxManager} from '@managers/outbox_manager';
+import {startPostManager} from '@managers/post_manager';
+import {startProfileManager} from '@managers/profile_manager';
 import {startPushManager} from '@managers/push_manager';
 import {selectCurrentUser} from '@selectors/session';
 import {createStore, type ThunkExtra} from '@store/create_store';
@@ -23,6 +25,8 @@ import type {Services} from '@typings/platform/services';
 const MANAGERS = [
     startDeviceManager,
     startOutboxManager,
+    startPostManager,
+    startProfileManager,
     startCacheManager,
     startPushManager,
     startNotificationCentreManager,

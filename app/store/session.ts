@@ -20,6 +20,11 @@ export const sessionSlice = createSlice({
     initialState,
     reducers: {
         sessionStarted: (_state, {payload: user}: PayloadAction<User>) => ({user}),
+        userChanged(state, {payload: user}: PayloadAction<User>) {
+            if (state.user?.id === user.id) {
+                state.user = user;
+            }
+        },
         sessionEnded: ({user, lastAccount}, {payload: endCause}: PayloadAction<AppError | undefined>) => ({
             lastAccount: user ? {host: user.envHost, email: user.email, language: user.language} : lastAccount,
             endCause,
@@ -27,4 +32,4 @@ export const sessionSlice = createSlice({
     },
 });
 
-export const {sessionStarted, sessionEnded} = sessionSlice.actions;
+export const {sessionStarted, userChanged, sessionEnded} = sessionSlice.actions;
