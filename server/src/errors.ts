@@ -43,6 +43,7 @@ export const STATUS_BY_ERROR_CODE = {
   preview_unavailable: 422,
   sign_in_code_invalid: 422,
   supplement_empty: 422,
+  too_many_filters: 422,
   too_many_pages: 422,
   validation_failed: 422,
   workflow_invalid: 422,

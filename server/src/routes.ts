@@ -8,10 +8,12 @@ import { discussionRoutes } from './modules/discussions/routes.ts';
 import { documentTypeRoutes } from './modules/document-types/routes.ts';
 import { documentFileRoutes } from './modules/documents/file-routes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
+import { filterRoutes } from './modules/filters/routes.ts';
 import { folderRoutes } from './modules/folders/routes.ts';
 import { ingestionRoutes } from './modules/ingestion/routes.ts';
 import { notificationRoutes } from './modules/notifications/routes.ts';
 import { offlineRoutes } from './modules/offline/routes.ts';
+import { searchRoutes } from './modules/search/routes.ts';
 import { taskRoutes } from './modules/tasks/routes.ts';
 import { ownSubstitutionsRoute } from './modules/users/own-substitutions-route.ts';
 import { userRoutes } from './modules/users/routes.ts';
@@ -30,6 +32,8 @@ export const routes: Route[] = [
   ...taskRoutes,
   ...commentRoutes,
   ...discussionRoutes,
+  ...searchRoutes,
+  ...filterRoutes,
   ...offlineRoutes,
   ...adminRoutes,
   ...auditRoutes,

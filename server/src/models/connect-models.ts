@@ -20,6 +20,7 @@ import { initMessage } from './message.ts';
 import { initMovementEvent } from './movement-event.ts';
 import { initNotification } from './notification.ts';
 import { initRole } from './role.ts';
+import { initSavedFilter } from './saved-filter.ts';
 import { initSession } from './session.ts';
 import { initSignInCode } from './sign-in-code.ts';
 import { initStage } from './stage.ts';
@@ -35,6 +36,7 @@ const MODEL_INITIALIZERS = [
   initDepartment,
   initUser,
   initSubstitution,
+  initSavedFilter,
   initSignInCode,
   initSession,
   initAuditEvent,
