@@ -10,6 +10,7 @@ import {createUploader} from '@platform/uploader';
 
 import {subscribeToBrowserConnectivity} from './browser_connectivity';
 import {appendBrowserFile, browserFiles} from './browser_files';
+import {BrowserViewer} from './browser_viewer';
 import {createFakeCamera} from './fake_camera';
 import {createFakeLinks, createFakeNotifications, parsePermission} from './fake_notifications';
 
@@ -21,6 +22,7 @@ const {App} = createApp({
     uploadMultipart: createUploader(appendBrowserFile),
     secureStorage: portableServices.storage,
     files: browserFiles,
+    ViewerWebView: BrowserViewer,
     camera: createFakeCamera(options.get('camera') === 'denied' ? 'denied' : 'granted'),
     openSystemSettings: async () => window.alert('A phone opens its settings here.'),
     notifications: createFakeNotifications(parsePermission(options.get('notifications'))),

@@ -62,6 +62,7 @@ export function createFakeServices(server, overrides = {}) {
             decryptText: async (text, key) => Buffer.from(text.replace(key, ''), 'base64').toString(),
         },
         files: createFakeFiles(),
+        ViewerWebView: () => null,
         pickFile: async () => ({uri: 'file:///picked.pdf', name: 'Appendix.pdf', mimeType: 'application/pdf'}),
         camera: createFakeCamera(),
         images: {encodeJpeg: async (uri) => ({uri, width: 1654, height: 2339})},

@@ -18,6 +18,7 @@ import {draftsSlice} from './drafts';
 import {notificationsSlice} from './notifications';
 import {offlineSlice} from './offline';
 import {outboxSlice} from './outbox';
+import {previewProgressSlice} from './preview_progress';
 import {sessionSlice} from './session';
 import {settingsSlice} from './settings';
 
@@ -37,6 +38,7 @@ const rootReducer = combineSlices(
     notificationsSlice,
     offlineSlice,
     outboxSlice,
+    previewProgressSlice,
     sessionSlice,
     settingsSlice,
 );

@@ -4,6 +4,7 @@ import type {FileService} from './files';
 import type {NotificationService, PushGateway} from './notifications';
 import type {Cipher, KeyValueStorage, ListableStorage} from './storage';
 import type {Uploader} from './uploads';
+import type {ViewerWebViewComponent} from './viewer';
 
 type Unsubscribe = () => void;
 
@@ -19,6 +20,7 @@ export type Services = {
     secureStorage: KeyValueStorage;
     cipher: Cipher;
     files: FileService;
+    ViewerWebView: ViewerWebViewComponent;
     pickFile: FilePicker;
     camera: CameraService;
     images: ImageService;
