@@ -1,6 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 
-import {useDocumentTypes} from '@hooks/use_document_types';
+import {useOfflinePrefetch} from '@hooks/use_offline_prefetch';
 import {useOutboxFeedback} from '@hooks/use_outbox_feedback';
 import {DocumentsScreen} from '@screens/documents/documents';
 import {InboxScreen} from '@screens/inbox/inbox';
@@ -16,9 +16,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator() {
     useOutboxFeedback();
     usePendingLink();
-
-    // Loading the types at sign-in stores them, so that the first scan works offline.
-    useDocumentTypes();
+    useOfflinePrefetch();
 
     return (
         <Tab.Navigator
