@@ -9,6 +9,7 @@ import {portableServices} from '@platform/portable_services';
 import {createUploader} from '@platform/uploader';
 
 import {subscribeToBrowserConnectivity} from './browser_connectivity';
+import {browserDatePicker} from './browser_date_picker';
 import {appendBrowserFile, browserFiles} from './browser_files';
 import {BrowserViewer} from './browser_viewer';
 import {createFakeCamera} from './fake_camera';
@@ -22,6 +23,7 @@ const {App} = createApp({
     uploadMultipart: createUploader(appendBrowserFile),
     secureStorage: portableServices.storage,
     files: browserFiles,
+    datePicker: browserDatePicker,
     ViewerWebView: BrowserViewer,
     camera: createFakeCamera(options.get('camera') === 'denied' ? 'denied' : 'granted'),
     openSystemSettings: async () => window.alert('A phone opens its settings here.'),

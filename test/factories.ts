@@ -42,7 +42,8 @@ export function buildDocumentType(overrides = {}) {
 
 export function buildFolder(overrides = {}) {
     const access = {allowedRoles: ['member'], allowedDepartments: [], canWrite: true, ruleId: null};
-    return {id: randomUUID(), name: 'Contracts', parentId: null, documentCount: 0, ...access, ...overrides};
+    const counts = {documentCount: 0, totalDocumentCount: 0};
+    return {id: randomUUID(), name: 'Contracts', parentId: null, ...counts, ...access, ...overrides};
 }
 
 export function buildDocument(overrides = {}) {
@@ -114,6 +115,12 @@ export function buildMovementEvent(overrides = {}) {
         actorId: 'user-2',
         actorName: 'Taras Shevchuk',
         onBehalfOf: null,
+        changes: [],
+        isChangedAfterApproval: false,
+        targetStageName: null,
+        targetUserName: null,
+        sourceFolderName: null,
+        targetFolderName: null,
         at: '2025-03-01T09:30:00.000Z',
         note: null,
         ...overrides,
@@ -143,6 +150,7 @@ export function buildDocumentDetail(overrides = {}) {
         upcomingStageIds: ['stage-2'],
         currentAssignees: [{id: 'user-1', displayName: 'Olena Kovalenko'}],
         currentUserTask: buildTask({document}),
+        forwardTargets: [],
         allowedActions: ['approve', 'reject'],
         ...overrides,
     };

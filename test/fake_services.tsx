@@ -69,6 +69,7 @@ export function createFakeServices(server, overrides = {}) {
         notifications: createFakeNotifications('granted'),
         pushGateway: createFakePushGateway(),
         subscribeToLinks: createFakeLinks(null),
+        datePicker: {presentation: 'dialog', pickDate: async (initialDate) => initialDate},
         generateId: randomUUID,
         getDeviceLanguage: () => 'en',
         openSystemSettings: async () => undefined,

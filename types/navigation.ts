@@ -12,6 +12,8 @@ export type RootStackParamList = {
     SignInCode: {host: string; email: string};
     Tabs: NavigatorScreenParams<TabParamList> | undefined;
     DocumentDetail: {documentId: string};
+    EditDocument: {documentId: string};
+    SupplementTask: {documentId: string; outboxItemId?: string};
     Scan: undefined;
     Notifications: undefined;
     Outbox: undefined;

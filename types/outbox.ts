@@ -1,6 +1,6 @@
 import type {Comment, CreatedDocument, DocumentWriteResult, Message} from './api';
 import type {AppError} from './result';
-import type {Metadata} from '@contract/field-values';
+import type {Metadata, MetadataInput} from '@contract/field-values';
 
 export type OutboxFile = {
 
@@ -15,6 +15,8 @@ export type ScanPayload = {type: string; title: string; metadata: Metadata};
 
 export type TaskDecision =
     | {action: 'approve'; note?: string}
+    | {action: 'forward'; stageId: string; assigneeId: string; note?: string}
+    | {action: 'supplement'; title?: string; metadata: MetadataInput; attachment?: NamedOutboxFile; note?: string}
     | {action: 'reject'; reason: string};
 
 export type TaskActionPayload = TaskDecision & {documentId: string; taskId: string; version: number};

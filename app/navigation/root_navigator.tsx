@@ -5,6 +5,8 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useTheme} from '@context/theme';
 import {useAppSelector} from '@hooks/store';
 import {DocumentDetailScreen} from '@screens/document_detail/document_detail';
+import {EditDocumentScreen} from '@screens/document_detail/edit_document';
+import {SupplementTaskScreen} from '@screens/document_detail/supplement_task';
 import {NotificationsScreen} from '@screens/notifications/notifications';
 import {OutboxScreen} from '@screens/outbox/outbox';
 import {RecentDocumentsScreen} from '@screens/recent_documents/recent_documents';
@@ -46,6 +48,15 @@ const signedInScreens = (
         <Stack.Screen
             name='DocumentDetail'
             component={DocumentDetailScreen}
+            getId={({params}) => params.documentId}
+        />
+        <Stack.Screen
+            name='EditDocument'
+            component={EditDocumentScreen}
+        />
+        <Stack.Screen
+            name='SupplementTask'
+            component={SupplementTaskScreen}
         />
         <Stack.Screen
             name='Scan'

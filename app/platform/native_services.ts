@@ -1,6 +1,7 @@
 import {Linking} from 'react-native';
 
 import {camera} from './camera';
+import {datePicker} from './date_picker';
 import {files} from './files';
 import {subscribeToLinks} from './links';
 import {notifications} from './notifications';
@@ -16,6 +17,7 @@ export const nativeServices: Services = {
     secureStorage,
     files,
     camera,
+    datePicker,
     notifications,
     subscribeToLinks,
     openSystemSettings: () => Linking.openSettings(),

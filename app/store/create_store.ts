@@ -12,6 +12,7 @@ import {persistReducer} from 'redux-persist';
 import {api} from '@client/rest/api';
 import {logError} from '@utils/logger';
 
+import {acknowledgementsSlice} from './acknowledgements';
 import {deviceSlice} from './device';
 import {documentCacheSlice} from './document_cache';
 import {draftsSlice} from './drafts';
@@ -19,6 +20,7 @@ import {notificationsSlice} from './notifications';
 import {offlineSlice} from './offline';
 import {outboxSlice} from './outbox';
 import {previewProgressSlice} from './preview_progress';
+import {selectionSlice} from './selection';
 import {sessionSlice} from './session';
 import {settingsSlice} from './settings';
 
@@ -32,6 +34,7 @@ const PERSISTED_SCHEMA_VERSION = 1;
 
 const rootReducer = combineSlices(
     api,
+    acknowledgementsSlice,
     deviceSlice,
     documentCacheSlice,
     draftsSlice,
@@ -39,6 +42,7 @@ const rootReducer = combineSlices(
     offlineSlice,
     outboxSlice,
     previewProgressSlice,
+    selectionSlice,
     sessionSlice,
     settingsSlice,
 );

@@ -3,5 +3,6 @@ import { sendSignInCodeJob } from './modules/auth/send-sign-in-code-job.ts';
 import { extractTextJob } from './modules/documents/text-extraction/extract-text-job.ts';
 import { recognizeTextJob } from './modules/documents/text-extraction/recognize-text-job.ts';
 import { notificationJobs } from './modules/notifications/jobs.ts';
+import { reconciliationJobs } from './modules/tasks/reconciliation-jobs.ts';
 
-export const jobs: Job[] = [sendSignInCodeJob, extractTextJob, recognizeTextJob, ...notificationJobs];
+export const jobs: Job[] = [sendSignInCodeJob, extractTextJob, recognizeTextJob, ...notificationJobs, ...reconciliationJobs];

@@ -3,6 +3,7 @@ import { healthRoute } from './http/health-route.ts';
 import { adminRoutes } from './modules/admin/routes.ts';
 import { auditRoutes } from './modules/audit/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
+import { bulkRoutes } from './modules/bulk/routes.ts';
 import { commentRoutes } from './modules/comments/routes.ts';
 import { discussionRoutes } from './modules/discussions/routes.ts';
 import { documentTypeRoutes } from './modules/document-types/routes.ts';
@@ -30,6 +31,7 @@ export const routes: Route[] = [
   ...documentRoutes,
   ...documentFileRoutes,
   ...taskRoutes,
+  ...bulkRoutes,
   ...commentRoutes,
   ...discussionRoutes,
   ...searchRoutes,

@@ -1,4 +1,5 @@
 import type {CameraService, ImageService} from './camera';
+import type {DatePickerService} from './date_picker';
 import type {FilePicker} from './file_picker';
 import type {FileService} from './files';
 import type {NotificationService, PushGateway} from './notifications';
@@ -22,6 +23,7 @@ export type Services = {
     files: FileService;
     ViewerWebView: ViewerWebViewComponent;
     pickFile: FilePicker;
+    datePicker: DatePickerService;
     camera: CameraService;
     images: ImageService;
     notifications: NotificationService;

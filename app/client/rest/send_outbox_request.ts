@@ -20,6 +20,6 @@ export function sendOutboxRequest(
         case 'message':
             return sendMessage(client, item);
         case 'taskAction':
-            return sendTaskAction(client, item);
+            return sendTaskAction(client, item, onProgress);
     }
 }
