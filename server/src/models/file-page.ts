@@ -1,5 +1,5 @@
 import { DataTypes, Model } from 'sequelize';
-import type { InferAttributes, InferCreationAttributes, Sequelize } from 'sequelize';
+import type { CreationOptional, InferAttributes, InferCreationAttributes, Sequelize } from 'sequelize';
 
 /** The extracted text of one page. */
 export class FilePage extends Model<InferAttributes<FilePage>, InferCreationAttributes<FilePage>> {
@@ -7,6 +7,8 @@ export class FilePage extends Model<InferAttributes<FilePage>, InferCreationAttr
   /** Starts at 1. */
   declare pageNumber: number;
   declare text: string;
+  /** Whether the page still waits for OCR. */
+  declare needsOcr: CreationOptional<boolean>;
 }
 
 export function initFilePage(sequelize: Sequelize): void {
@@ -15,6 +17,7 @@ export function initFilePage(sequelize: Sequelize): void {
       fileId: { type: DataTypes.UUID, primaryKey: true },
       pageNumber: { type: DataTypes.INTEGER, primaryKey: true },
       text: DataTypes.TEXT,
+      needsOcr: { type: DataTypes.BOOLEAN, defaultValue: false },
     },
     { sequelize },
   );

@@ -1,2 +1,6 @@
-// The entry point of the worker threads. `runFileTask` calls these exports by name.
-export { buildScanPdf } from './build-scan-pdf.ts';
+// The entry point of the file threads. `runFileTask` calls these exports by name.
+export { addTextLayers } from './ocr/add-text-layers.ts';
+export { extractPages, inspectFile } from './read-file-content.ts';
+export { convertImageToJpeg, convertImageToPdf, renderThumbnail } from './render-previews.ts';
+export { buildImagePdf } from './scan/build-image-pdf.ts';
+export { prepareScanPage } from './scan/prepare-scan-page.ts';

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { FILE_KINDS, TEXT_EXTRACTION_STATUSES, type DocumentFile } from '../../models/document-file.ts';
+import {
+  FILE_KINDS,
+  TEXT_EXTRACTION_STATUSES,
+  UNAVAILABLE_REASONS,
+  type DocumentFile,
+} from '../../models/document-file.ts';
+import { getPreviewKind, PREVIEW_KINDS } from './file-formats.ts';
 
 export const documentFileSchema = z
   .object({
@@ -12,10 +18,13 @@ export const documentFileSchema = z
     sha256: z.string(),
     pageCount: z.int(),
     textExtractionStatus: z.enum(TEXT_EXTRACTION_STATUSES),
+    unavailableReason: z.enum(UNAVAILABLE_REASONS).nullable().meta({ description: 'Why the file has no text' }),
+    previewKind: z.enum(PREVIEW_KINDS),
   })
   .meta({ id: 'DocumentFile' });
 
 export function serializeFile(file: DocumentFile): z.infer<typeof documentFileSchema> {
-  const { id, kind, fileName, mimeType, byteCount, sha256, pageCount, textExtractionStatus } = file;
-  return { id, kind, fileName, mimeType, byteCount, sha256, pageCount, textExtractionStatus };
+  const { id, kind, fileName, mimeType, byteCount, sha256, pageCount, textExtractionStatus, unavailableReason } = file;
+  const availability = { textExtractionStatus, unavailableReason, previewKind: getPreviewKind(file) };
+  return { id, kind, fileName, mimeType, byteCount, sha256, pageCount, ...availability };
 }

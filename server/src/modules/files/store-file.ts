@@ -1,9 +1,17 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID, subtle } from 'node:crypto';
+
+import type { Transaction } from 'sequelize';
 
 import type { FileStorage } from '../../adapters/file-storage.ts';
-import { DocumentFile } from '../../models/document-file.ts';
+import { findIdempotentResponse, runIdempotentTransaction } from '../../http/idempotency.ts';
+import { DocumentFile, type UnavailableReason } from '../../models/document-file.ts';
+import type { User } from '../../models/user.ts';
 
-type FileDescription = Pick<DocumentFile, 'source' | 'fileName' | 'mimeType' | 'pageCount'>;
+type FileDescription = Pick<DocumentFile, 'source' | 'fileName' | 'mimeType' | 'pageCount'> & {
+  unavailableReason?: UnavailableReason;
+};
+
+export type NewFile = FileDescription & { content: Uint8Array };
 
 export type StoredFile = FileDescription & Pick<DocumentFile, 'storageKey' | 'sha256' | 'byteCount'>;
 
@@ -13,11 +21,12 @@ export type StoredFile = FileDescription & Pick<DocumentFile, 'storageKey' | 'sh
  */
 export async function storeFile<Result>(
   storage: FileStorage,
-  { content, ...description }: FileDescription & { content: Uint8Array },
+  { content, ...description }: NewFile,
   commit: (file: StoredFile) => Promise<Result>,
 ): Promise<Result> {
   const storageKey = randomUUID();
-  const sha256 = createHash('sha256').update(content).digest('hex');
+  // Unlike createHash, subtle.digest runs outside the event loop.
+  const sha256 = Buffer.from(await subtle.digest('SHA-256', content)).toString('hex');
   await storage.writeFile(storageKey, content);
 
   try {
@@ -27,4 +36,19 @@ export async function storeFile<Result>(
       await storage.deleteFile(storageKey);
     }
   }
+}
+
+/** Creates and stores the file of a request, then runs `operation` in its transaction. A replay does none of this. */
+export async function storeFileOnce<Result>(
+  { user, idempotencyKey, storage }: { user: User; idempotencyKey: string | undefined; storage: FileStorage },
+  createFile: () => Promise<NewFile>,
+  operation: (file: StoredFile, transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const storedResponse = idempotencyKey && (await findIdempotentResponse<Result>(user, idempotencyKey));
+  if (storedResponse) {
+    return storedResponse.result;
+  }
+  return storeFile(storage, await createFile(), (file) =>
+    runIdempotentTransaction(user, idempotencyKey, (transaction) => operation(file, transaction)),
+  );
 }

@@ -1,22 +1,51 @@
 import { ApiError } from '../../errors.ts';
 import { runFileTask } from '../files/run-file-task.ts';
+import { sanitizeFileName } from '../files/sanitize-file-name.ts';
+import type { PageCorners } from '../files/scan/correct-perspective.ts';
+import type { NewFile } from '../files/store-file.ts';
 
-/** Builds the PDF of a scan, as input for `storeFile`. */
-export async function createScanFile(title: string, pagePaths: string[]) {
-  if (pagePaths.length === 0) {
-    throw new ApiError('validation_failed', 'pages must have at least 1 part, received 0');
-  }
-  const result = await runFileTask('buildScanPdf', pagePaths);
-  if ('unreadablePageNumber' in result) {
-    const pageNumber = result.unreadablePageNumber;
+/** Leaves file threads free for the uploads and thumbnails of other users. */
+const CONCURRENT_PAGE_COUNT = 2;
+
+async function preparePage(filePath: string, corners: PageCorners | null, pageNumber: number): Promise<Uint8Array> {
+  const jpeg = await runFileTask('prepareScanPage', { filePath, corners });
+  if (!jpeg) {
     throw new ApiError('page_unreadable', `page ${pageNumber} is not a readable JPEG`, { pageNumber });
   }
+  return jpeg;
+}
 
+/** Builds the PDF of a scan, as input for `storeFile`. */
+export async function createScanFile(
+  title: string,
+  pagePaths: string[],
+  pageCorners: (PageCorners | null)[] = pagePaths.map(() => null),
+): Promise<NewFile> {
+  const pageCount = pagePaths.length;
+  if (pageCount === 0) {
+    throw new ApiError('validation_failed', 'pages must have at least 1 part, received 0');
+  }
+  if (pageCorners.length !== pageCount) {
+    throw new ApiError(
+      'validation_failed',
+      `pageCorners must have ${pageCount} entries, received ${pageCorners.length}`,
+    );
+  }
+
+  const jpegs: Uint8Array[] = [];
+  for (let start = 0; start < pageCount; start += CONCURRENT_PAGE_COUNT) {
+    const batch = pagePaths
+      .slice(start, start + CONCURRENT_PAGE_COUNT)
+      .map((filePath, offset) => preparePage(filePath, pageCorners[start + offset] ?? null, start + offset + 1));
+    jpegs.push(...(await Promise.all(batch)));
+  }
+
+  const content = await runFileTask('buildImagePdf', jpegs);
   return {
-    content: result.content,
-    source: 'scan' as const,
-    fileName: `${title}.pdf`,
+    content,
+    source: 'scan',
+    fileName: sanitizeFileName(`${title}.pdf`),
     mimeType: 'application/pdf',
-    pageCount: pagePaths.length,
+    pageCount,
   };
 }

@@ -3,11 +3,16 @@ import { z } from 'zod';
 import { canReadFolder } from '../../access/folder-access.ts';
 import { MAX_PAGE_BYTES, MAX_SCAN_PAGE_COUNT } from '../../contract/limits.ts';
 import { defineRoute } from '../../http/define-route.ts';
-import { runIdempotentTransaction } from '../../http/idempotency.ts';
-import { storeFile } from '../files/store-file.ts';
+import { findIdempotentResponse, runIdempotentTransaction } from '../../http/idempotency.ts';
+import type { User } from '../../models/user.ts';
+import type { ServerContext } from '../../services.ts';
+import { inspectUploadedFile } from '../files/inspect-uploaded-file.ts';
+import { storeFile, type NewFile } from '../files/store-file.ts';
+import { fileNameSchema, getUploadedFilePath, UPLOAD_MULTIPART_OPTIONS } from '../files/upload-options.ts';
 import { createDocument } from './create-document.ts';
 import { createScanFile } from './create-scan-file.ts';
 import { documentFormSchema, resolveDocumentForm } from './document-form.ts';
+import { pageCornersSchema } from './page-corners.ts';
 
 const createdDocumentSchema = z
   .object({
@@ -17,6 +22,34 @@ const createdDocumentSchema = z
     folderName: z.string().nullable().meta({ description: 'Null when the owner cannot read the selected folder' }),
   })
   .meta({ id: 'CreatedDocument' });
+
+type CreatedDocument = z.infer<typeof createdDocumentSchema>;
+
+interface IngestionRequest {
+  user: User;
+  body: z.infer<typeof documentFormSchema>;
+  idempotencyKey: string | undefined;
+  context: ServerContext;
+}
+
+async function ingestDocument(
+  { user, body, idempotencyKey, context }: IngestionRequest,
+  createFile: (title: string) => Promise<NewFile>,
+): Promise<CreatedDocument> {
+  // A replay skips the file work and also the form: its type can have gained a required field since.
+  const storedResponse = idempotencyKey && (await findIdempotentResponse<CreatedDocument>(user, idempotencyKey));
+  if (storedResponse) {
+    return storedResponse.result;
+  }
+  const form = await resolveDocumentForm(user, body);
+
+  return storeFile(context.storage, await createFile(form.title), (file) =>
+    runIdempotentTransaction(user, idempotencyKey, async (transaction) => {
+      const { id, displayId, version, folder } = await createDocument(user, { ...form, file }, transaction);
+      return { documentId: id, displayId, version, folderName: canReadFolder(user, folder) ? folder.name : null };
+    }),
+  );
+}
 
 export const ingestionRoutes = [
   defineRoute({
@@ -32,19 +65,23 @@ export const ingestionRoutes = [
       fileCountErrorCode: 'too_many_pages',
       fileSizeErrorCode: 'page_too_large',
     },
-    body: documentFormSchema,
+    body: documentFormSchema.extend({ pageCorners: pageCornersSchema.optional() }),
     status: 201,
     response: createdDocumentSchema,
-    async handle({ user, body, filePaths, idempotencyKey, context }) {
-      const form = await resolveDocumentForm(user, body);
-      const scanFile = await createScanFile(form.title, filePaths);
+    handle: (input) => ingestDocument(input, (title) => createScanFile(title, input.filePaths, input.body.pageCorners)),
+  }),
 
-      return storeFile(context.storage, scanFile, (file) =>
-        runIdempotentTransaction(user, idempotencyKey, async (transaction) => {
-          const { id, displayId, version, folder } = await createDocument(user, { ...form, file }, transaction);
-          return { documentId: id, displayId, version, folderName: canReadFolder(user, folder) ? folder.name : null };
-        }),
-      );
-    },
+  defineRoute({
+    operationId: 'uploadDocument',
+    summary: 'Stores a file unchanged, files it by rule and starts its workflow',
+    method: 'post',
+    path: '/documents/upload',
+    access: 'user',
+    multipart: UPLOAD_MULTIPART_OPTIONS,
+    body: documentFormSchema.extend({ fileName: fileNameSchema }),
+    status: 201,
+    response: createdDocumentSchema,
+    handle: (input) =>
+      ingestDocument(input, () => inspectUploadedFile(getUploadedFilePath(input.filePaths), input.body.fileName)),
   }),
 ];

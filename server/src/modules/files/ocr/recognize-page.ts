@@ -1,0 +1,83 @@
+import type { LocalFilePage, ReadResult, Size } from '../readers/file-reader.ts';
+import { cleanExtractedText } from '../readers/text-pages.ts';
+import { getPageRenderer, withFileReader } from '../readers/with-file-reader.ts';
+import type { TextLayer } from './add-text-layers.ts';
+import { flattenIllumination } from './flatten-illumination.ts';
+import { openGrayImage, readGrayImage, rotateGrayImage, type GrayImage } from './gray-image.ts';
+import { recognizeText } from './tesseract.ts';
+import { findLineRotation, findSampleRegion, findStrokePoints } from './text-geometry.ts';
+
+interface RecognizedPage {
+  text: string;
+  textLayer?: TextLayer;
+}
+
+/** A4 at 200 dpi. */
+const TARGET_PIXEL_COUNT = 1654 * 2339;
+const MAX_SCALE = 3;
+/** Bounds the canvas that the rotation of a long, narrow page needs. */
+const MAX_LONG_SIDE_PIXELS = 8000;
+const MIN_STROKE_POINT_COUNT = 10;
+/** Tesseract follows lines with less skew than this, and a rotation blurs the image. */
+const MIN_CORRECTED_SKEW_DEGREES = 0.4;
+/** A sample with this many confidently read characters is upright. */
+const UPRIGHT_CONFIDENT_LENGTH = 25;
+
+function selectScale({ width, height }: Size): number {
+  const areaScale = Math.sqrt(TARGET_PIXEL_COUNT / (width * height));
+  return Math.min(areaScale, MAX_SCALE, MAX_LONG_SIDE_PIXELS / Math.max(width, height));
+}
+
+/** Most likely first. The columns of a table or the grain of a desk can be mistaken for text lines. */
+function listCandidateRotations(lineRotation: number): number[] {
+  const nearestRightAngle = Math.round(lineRotation / 90) * 90;
+  const rotation =
+    Math.abs(lineRotation - nearestRightAngle) < MIN_CORRECTED_SKEW_DEGREES ? nearestRightAngle : lineRotation;
+  const rotations = [0, 180, 90, 270].map((offset) => (rotation + offset + 360) % 360);
+  return [...new Set([...rotations, 0])];
+}
+
+/** Reads a few lines in each candidate rotation, which costs a fraction of reading the page in a wrong one. */
+async function rotateUpright(image: GrayImage, lineRotation: number) {
+  let best = { image, rotationDegrees: 0, confidentLength: 0 };
+  for (const rotationDegrees of listCandidateRotations(lineRotation)) {
+    const rotatedImage = await rotateGrayImage(image, rotationDegrees);
+    const sample = await readGrayImage(openGrayImage(rotatedImage).extract(findSampleRegion(rotatedImage)));
+    const { confidentLength } = await recognizeText(sample, 'block');
+    if (confidentLength > best.confidentLength) {
+      best = { image: rotatedImage, rotationDegrees, confidentLength };
+    }
+    if (confidentLength >= UPRIGHT_CONFIDENT_LENGTH) {
+      break;
+    }
+  }
+  return best;
+}
+
+async function recognizeImage(pageImage: GrayImage, pageNumber: number): Promise<RecognizedPage> {
+  const flatImage = await flattenIllumination(pageImage);
+  const strokePoints = findStrokePoints(flatImage);
+  if (strokePoints.length < MIN_STROKE_POINT_COUNT) {
+    return { text: '' };
+  }
+
+  const { image, rotationDegrees } = await rotateUpright(flatImage, findLineRotation(flatImage, strokePoints));
+  const { text, confidentLength, textPdf } = await recognizeText(image, 'page');
+  if (confidentLength === 0) {
+    return { text: '' };
+  }
+  const textLayer = { pageNumber, textPdf, rotationDegrees, relativeWidth: image.width / pageImage.width };
+  return { text: cleanExtractedText(text), textLayer };
+}
+
+/** Runs OCR on one page of a PDF or an image, whatever its rotation. */
+export async function recognizePage({
+  filePath,
+  mimeType,
+  pageNumber,
+}: LocalFilePage): Promise<ReadResult<RecognizedPage>> {
+  const rendering = await withFileReader(mimeType, async (reader) =>
+    readGrayImage(await getPageRenderer(reader)(filePath, pageNumber, selectScale)),
+  );
+  return rendering.problem ? rendering : { value: await recognizeImage(rendering.value, pageNumber) };
+}
