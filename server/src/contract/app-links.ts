@@ -1,0 +1,5 @@
+export const APP_LINK_PREFIX = 'paraph://';
+
+export function buildDocumentLink(documentId: string): string {
+  return `${APP_LINK_PREFIX}documents/${documentId}`;
+}
