@@ -21,6 +21,8 @@ export const MAX_READER_QUERY_LENGTH = 100;
 export const MAX_BULK_ITEM_COUNT = 50;
 
 export const MAX_SEARCH_QUERY_LENGTH = 500;
+/** The app requests a short page, because it searches while the user types. */
+export const SEARCH_PAGE_SIZE = 20;
 export const MAX_FILTER_NAME_LENGTH = 60;
 export const MAX_SAVED_FILTER_COUNT = 50;
 
