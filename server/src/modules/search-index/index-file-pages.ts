@@ -13,7 +13,10 @@ async function* readPageBatches(fileId: string, pageNumbers: number[] | 'all', t
   do {
     const lastPageNumber = pages.at(-1)?.pageNumber ?? 0;
     pages = await FilePage.findAll({
-      where: { fileId, pageNumber: { [Op.gt]: lastPageNumber, ...(pageNumbers !== 'all' && { [Op.in]: pageNumbers }) } },
+      where: {
+        fileId,
+        pageNumber: { [Op.gt]: lastPageNumber, ...(pageNumbers !== 'all' && { [Op.in]: pageNumbers }) },
+      },
       order: ['pageNumber'],
       limit: PAGE_BATCH_SIZE,
       transaction,

@@ -8,7 +8,7 @@ import { tokenizeText } from '../../text-processing/tokenize-text.ts';
 /** Three base-36 digits. */
 const PAIR_BUCKET_COUNT = 36 ** 3;
 
-export type IndexedFields = Pick<Document, 'displayId' | 'title' | 'metadata' | 'createdAt'>;
+type IndexedFields = Pick<Document, 'displayId' | 'title' | 'metadata' | 'createdAt'>;
 
 export function buildFieldKey(key: string): string {
   return `@${key}`;
@@ -65,10 +65,6 @@ export function analyzeText(text: string) {
   };
 }
 
-export function getCreationDate({ createdAt }: IndexedFields, timeZone: string): string {
-  return formatInTimeZone(createdAt, timeZone, 'yyyy-MM-dd');
-}
-
 function buildPrefixKeys(word: string): string[] {
   return Array.from({ length: word.length }, (_, index) => buildPrefixKey(word.slice(0, index + 1)));
 }
@@ -87,7 +83,7 @@ export function analyzeFields(document: IndexedFields, timeZone: string) {
     ...analyses.flatMap((analysis) => analysis.keys).map(buildFieldKey),
     ...analyses.flatMap((analysis) => analysis.words).flatMap(buildPrefixKeys),
     ...buildIdentifierKeys(document),
-    buildFieldKey(getCreationDate(document, timeZone)),
+    buildFieldKey(formatInTimeZone(document.createdAt, timeZone, 'yyyy-MM-dd')),
   ];
   return {
     fieldKeys: [...new Set(keys)],

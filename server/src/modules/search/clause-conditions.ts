@@ -1,0 +1,68 @@
+import { buildFieldKey, buildPairKeys, buildPrefixKey, buildSequence } from '../search-index/index-format.ts';
+import type { QueryClause } from './parse-query.ts';
+import type { SqlParameters } from './sql-parameters.ts';
+
+/** `fields` are the title, the identifiers and the metadata; `document` adds the text of the files. */
+export type MatchScope = 'fields' | 'document';
+
+/** A condition on a row of `search_entries`, whose alias is `entries`. */
+export interface EntryCondition {
+  sql: string;
+  /** Whether an index evaluates the condition. */
+  isIndexed: boolean;
+}
+
+export function buildKeyCondition(alternativeKeys: string[], parameters: SqlParameters): EntryCondition {
+  return { sql: `(field_keys || content_keys) && ${parameters.bindValue(alternativeKeys)}::text[]`, isIndexed: true };
+}
+
+/** A matching document has at least one key of each returned list. For a clause of one term, that is sufficient. */
+function getRequiredKeyLists({ terms, valueTerm, prefixWords }: QueryClause, scope: MatchScope): string[][] {
+  const prefixKeys = prefixWords?.slice(-1).map(buildPrefixKey) ?? [];
+
+  return [terms, buildPairKeys(terms)].flatMap((keys) =>
+    keys.map((key, index) => {
+      const contentKeys = valueTerm === undefined ? [key] : [key, valueTerm];
+      return [
+        ...contentKeys.map(buildFieldKey),
+        ...(scope === 'document' ? contentKeys : []),
+        ...(index === keys.length - 1 ? prefixKeys : []),
+      ];
+    }),
+  );
+}
+
+/** Confirms that the terms of the clause are adjacent, which the index does not record. */
+function buildPhraseCondition(clause: QueryClause, scope: MatchScope, parameters: SqlParameters): EntryCondition {
+  const alternatives = [buildSequenceCondition('field_terms', clause, parameters)];
+  if (clause.valueTerm) {
+    // The creation date is only a key.
+    alternatives.push(`${parameters.bindValue(buildFieldKey(clause.valueTerm))} = ANY(field_keys)`);
+  }
+  if (clause.prefixWords) {
+    alternatives.push(`strpos(field_words, ${parameters.bindValue(buildSequence(clause.prefixWords).trimEnd())}) > 0`);
+  }
+  if (scope === 'document') {
+    // OFFSET 0 prevents a plan that evaluates the subquery once, for the pages of all documents.
+    alternatives.push(`EXISTS (
+      SELECT FROM search_pages AS pages
+      WHERE pages.document_id = entries.document_id AND ${buildSequenceCondition('terms', clause, parameters)} OFFSET 0)`);
+  }
+  return { sql: `(${alternatives.join(' OR ')})`, isIndexed: false };
+}
+
+/** Returns the SQL condition that the term sequence in `columnName` contains the clause's terms or its value. */
+export function buildSequenceCondition(columnName: string, clause: QueryClause, parameters: SqlParameters): string {
+  const phrases = clause.valueTerm === undefined ? [clause.terms] : [clause.terms, [clause.valueTerm]];
+  const conditions = phrases.map((terms) => `strpos(${columnName}, ${parameters.bindValue(buildSequence(terms))}) > 0`);
+  return `(${conditions.join(' OR ')})`;
+}
+
+export function buildClauseConditions(
+  clause: QueryClause,
+  scope: MatchScope,
+  parameters: SqlParameters,
+): EntryCondition[] {
+  const keyConditions = getRequiredKeyLists(clause, scope).map((keys) => buildKeyCondition(keys, parameters));
+  return clause.terms.length > 1 ? [...keyConditions, buildPhraseCondition(clause, scope, parameters)] : keyConditions;
+}
