@@ -65,6 +65,11 @@ export default defineConfig(
         },
     },
     {
+        // Pixel loops keep their indexes in range, which noUncheckedIndexedAccess cannot infer.
+        files: ['app/utils/page_detection/**'],
+        rules: {'@typescript-eslint/no-non-null-assertion': 'off'},
+    },
+    {
         files: ['**/*.{js,mjs}'],
         languageOptions: {globals: globals.node},
         rules: {'@typescript-eslint/no-require-imports': 'off'},

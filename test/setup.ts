@@ -3,7 +3,10 @@ import 'react-native-gesture-handler/jestSetup';
 import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-worklets', () => ({
+    ...require('react-native-worklets/src/mock'),
+    createSynchronizable: (value) => ({getBlocking: () => value, setBlocking: (newValue) => (value = newValue)}),
+}));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));

@@ -14,7 +14,7 @@ export type RootStackParamList = {
     DocumentDetail: {documentId: string};
     EditDocument: {documentId: string};
     SupplementTask: {documentId: string; outboxItemId?: string};
-    Scan: undefined;
+    Scan: {outboxItemId: string} | undefined;
     Notifications: undefined;
     Outbox: undefined;
     RecentDocuments: undefined;

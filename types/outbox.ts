@@ -1,4 +1,5 @@
 import type {Comment, CreatedDocument, DocumentWriteResult, Message} from './api';
+import type {Quadrilateral, Size} from './geometry';
 import type {AppError} from './result';
 import type {Metadata, MetadataInput} from '@contract/field-values';
 
@@ -11,7 +12,24 @@ export type OutboxFile = {
 
 export type NamedOutboxFile = OutboxFile & {name: string; byteCount: number};
 
-export type ScanPayload = {type: string; title: string; metadata: Metadata};
+/** The file is the whole photo. The server applies the crop and the rotation. */
+export type ScanPage = OutboxFile & {
+    size: Size;
+
+    /** Fractions of `size`. Null keeps the whole photo. */
+    corners: Quadrilateral | null;
+    detectedCorners: Quadrilateral | null;
+
+    /** Clockwise, from 0 to 3. */
+    quarterTurnCount: number;
+
+    /** Identifies the page's content. Undefined when it was captured without an outline. */
+    fingerprint?: number[];
+};
+
+export type NewDocumentContent = {kind: 'scan'; files: ScanPage[]} | {kind: 'upload'; files: [NamedOutboxFile]};
+
+export type NewDocumentPayload = {type: string; title: string; metadata: Metadata};
 
 export type TaskDecision =
     | {action: 'approve'; note?: string}
@@ -22,7 +40,7 @@ export type TaskDecision =
 export type TaskActionPayload = TaskDecision & {documentId: string; taskId: string; version: number};
 
 type OutboxRequest =
-    | {kind: 'scan'; payload: ScanPayload}
+    | (NewDocumentContent & {payload: NewDocumentPayload})
     | {kind: 'comment'; payload: {documentId: string; body: string}}
     | {kind: 'message'; payload: {documentId: string; discussionId: string; body: string}}
     | {kind: 'taskAction'; payload: TaskActionPayload};

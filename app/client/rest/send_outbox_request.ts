@@ -1,6 +1,6 @@
 import {sendComment} from './comments';
 import {sendMessage} from './discussions';
-import {sendScan} from './ingestion';
+import {sendFileUpload, sendScan} from './ingestion';
 import {sendTaskAction} from './tasks';
 
 import type {ApiClient} from '../create_client';
@@ -15,6 +15,8 @@ export function sendOutboxRequest(
     switch (item.kind) {
         case 'scan':
             return sendScan(client, item, onProgress);
+        case 'upload':
+            return sendFileUpload(client, item, onProgress);
         case 'comment':
             return sendComment(client, item);
         case 'message':
