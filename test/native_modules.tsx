@@ -13,3 +13,4 @@ jest.mock('expo-notifications', () => require('./native/expo_notifications'));
 jest.mock('expo-secure-store', () => require('./native/expo_secure_store'));
 jest.mock('expo-sharing', () => require('./native/expo_sharing'));
 jest.mock('react-native-vision-camera', () => require('./native/vision_camera'));
+jest.mock('react-native-webview', () => require('./native/webview'));

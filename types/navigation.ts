@@ -16,6 +16,11 @@ export type RootStackParamList = {
     SupplementTask: {documentId: string; outboxItemId?: string};
     Scan: {outboxItemId: string} | undefined;
     Notifications: undefined;
+    Viewer: {documentId: string; fileId: string; pageNumber?: number};
+    Comments: {documentId: string; shouldFocusComposer?: boolean};
+    Discussion: {documentId: string; discussionId: string};
+    NewDiscussion: {documentId: string};
+    Rules: undefined;
     Outbox: undefined;
     RecentDocuments: undefined;
 };

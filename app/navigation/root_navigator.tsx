@@ -4,15 +4,20 @@ import {createStackNavigator} from '@react-navigation/stack';
 
 import {useTheme} from '@context/theme';
 import {useAppSelector} from '@hooks/store';
+import {CommentsScreen} from '@screens/comments/comments';
+import {DiscussionScreen} from '@screens/discussion/discussion';
 import {DocumentDetailScreen} from '@screens/document_detail/document_detail';
 import {EditDocumentScreen} from '@screens/document_detail/edit_document';
 import {SupplementTaskScreen} from '@screens/document_detail/supplement_task';
+import {NewDiscussionScreen} from '@screens/new_discussion/new_discussion';
 import {NotificationsScreen} from '@screens/notifications/notifications';
 import {OutboxScreen} from '@screens/outbox/outbox';
 import {RecentDocumentsScreen} from '@screens/recent_documents/recent_documents';
+import {RulesScreen} from '@screens/rules/rules';
 import {ScanScreen} from '@screens/scan/scan';
 import {SignInScreen} from '@screens/sign_in/sign_in';
 import {SignInCodeScreen} from '@screens/sign_in/sign_in_code';
+import {ViewerScreen} from '@screens/viewer/viewer';
 import {selectCurrentUser} from '@selectors/session';
 
 import {NotificationOverlay} from './notification_overlay';
@@ -49,6 +54,26 @@ const signedInScreens = (
             name='DocumentDetail'
             component={DocumentDetailScreen}
             getId={({params}) => params.documentId}
+        />
+        <Stack.Screen
+            name='Viewer'
+            component={ViewerScreen}
+        />
+        <Stack.Screen
+            name='Comments'
+            component={CommentsScreen}
+        />
+        <Stack.Screen
+            name='Discussion'
+            component={DiscussionScreen}
+        />
+        <Stack.Screen
+            name='NewDiscussion'
+            component={NewDiscussionScreen}
+        />
+        <Stack.Screen
+            name='Rules'
+            component={RulesScreen}
         />
         <Stack.Screen
             name='EditDocument'

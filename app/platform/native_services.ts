@@ -8,6 +8,7 @@ import {notifications} from './notifications';
 import {portableServices} from './portable_services';
 import {secureStorage} from './secure_storage';
 import {appendNativeFile, createUploader} from './uploader';
+import {ViewerWebView} from './viewer_web_view';
 
 import type {Services} from '@typings/platform/services';
 
@@ -16,6 +17,7 @@ export const nativeServices: Services = {
     uploadMultipart: createUploader(appendNativeFile),
     secureStorage,
     files,
+    ViewerWebView,
     camera,
     datePicker,
     notifications,

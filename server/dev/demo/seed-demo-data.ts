@@ -2,6 +2,7 @@ import { runTransaction } from '../../src/database/connection.ts';
 import { Environment } from '../../src/models/environment.ts';
 import type { ServerContext } from '../../src/services.ts';
 import { DEMO_HOST } from './demo-organisation.ts';
+import { seedConversations } from './seed-conversations.ts';
 import { seedDocuments } from './seed-documents.ts';
 import { seedOrganisation } from './seed-organisation.ts';
 
@@ -22,4 +23,5 @@ export async function seedDemoData(context: ServerContext): Promise<void> {
   }
   await seedDemoEnvironments();
   await seedDocuments(context);
+  await seedConversations();
 }
