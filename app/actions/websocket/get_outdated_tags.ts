@@ -1,0 +1,24 @@
+import type {api} from '@client/rest/api';
+import type {PushMessage} from '@typings/platform/notifications';
+
+export type CacheTags = Parameters<typeof api.util.invalidateTags>[0];
+
+/**
+ * Returns the tags of the queries that a message makes outdated.
+ * Folder and search lists are left alone, because refetching one sends a request for each loaded page.
+ */
+export function getOutdatedTags(message: PushMessage): CacheTags {
+    switch (message.type) {
+        case 'connected':
+            return ['Inbox', 'Document', 'Filters', 'Notifications'];
+        case 'inbox_changed':
+            return ['Inbox'];
+        case 'document_changed':
+            return [{type: 'Document', id: message.documentId}, 'Filters'];
+        case 'notification_created':
+        case 'notifications_read':
+            return ['Notifications'];
+        default:
+            return [];
+    }
+}

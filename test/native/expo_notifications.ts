@@ -1,0 +1,11 @@
+export const AndroidImportance = {HIGH: 6};
+export const setNotificationHandler = jest.fn();
+export const setNotificationChannelAsync = jest.fn(async () => null);
+export const getPermissionsAsync = jest.fn(async () => ({granted: true, canAskAgain: true}));
+export const requestPermissionsAsync = jest.fn(async () => ({granted: true, canAskAgain: true}));
+export const scheduleNotificationAsync = jest.fn(async ({identifier}) => identifier);
+export const setBadgeCountAsync = jest.fn(async () => true);
+export const dismissAllNotificationsAsync = jest.fn(async () => undefined);
+export const getLastNotificationResponse = jest.fn(() => null);
+export const clearLastNotificationResponse = jest.fn();
+export const addNotificationResponseReceivedListener = jest.fn(() => ({remove: jest.fn()}));
