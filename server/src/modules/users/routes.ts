@@ -1,6 +1,8 @@
+import { runTransaction } from '../../database/connection.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { userSchema } from './schemas.ts';
 import { serializeUser } from './serialize-user.ts';
+import { profileChangesSchema, updateProfile } from './update-profile.ts';
 
 export const userRoutes = [
   defineRoute({
@@ -11,5 +13,17 @@ export const userRoutes = [
     access: 'user',
     response: userSchema,
     handle: ({ user }) => serializeUser(user),
+  }),
+
+  defineRoute({
+    operationId: 'updateCurrentUser',
+    summary: "Changes the signed-in user's phone, language or notification preferences",
+    method: 'patch',
+    path: '/me',
+    access: 'user',
+    body: profileChangesSchema,
+    response: userSchema,
+    handle: async ({ user, body }) =>
+      serializeUser(await runTransaction((transaction) => updateProfile(user, body, transaction))),
   }),
 ];
