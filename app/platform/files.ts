@@ -1,25 +1,78 @@
-import {File, Paths} from 'expo-file-system';
+import {fromByteArray} from 'base64-js';
+import {randomUUID} from 'expo-crypto';
+import {Directory, File, FileMode, Paths} from 'expo-file-system';
+import {shareAsync} from 'expo-sharing';
 
-import type {FileService} from '@typings/platform/files';
+import type {FileService, FileWriter} from '@typings/platform/files';
+
+const PRIVATE_DIRECTORY_NAME = 'private';
 
 function getPrivateFile(path: string) {
-    return new File(Paths.document, 'private', path);
+    return new File(Paths.document, PRIVATE_DIRECTORY_NAME, path);
 }
 
-async function deleteIfPresent(file: File) {
-    if (file.exists) {
-        file.delete();
+function getPrivateDirectory(path: string) {
+    return new Directory(Paths.document, PRIVATE_DIRECTORY_NAME, path);
+}
+
+function createParentDirectory(file: File) {
+    file.parentDirectory.create({intermediates: true, idempotent: true});
+}
+
+async function deleteIfPresent(entry: File | Directory) {
+    if (entry.exists) {
+        entry.delete();
+    }
+}
+
+async function createWriter(path: string): Promise<FileWriter> {
+    // `move` changes the URI of its File object, so each step creates its own object.
+    const partialPath = `${path}.${randomUUID()}.partial`;
+    getPrivateFile(partialPath).create({intermediates: true});
+
+    return {
+        write: async (bytes) => getPrivateFile(partialPath).write(bytes, {append: true}),
+        commit: () => getPrivateFile(partialPath).move(getPrivateFile(path), {overwrite: true}),
+        discard: () => deleteIfPresent(getPrivateFile(partialPath)),
+    };
+}
+
+async function readBase64(path: string, begin: number, end: number) {
+    const handle = getPrivateFile(path).open(FileMode.ReadOnly);
+    try {
+        handle.offset = begin;
+        return fromByteArray(handle.readBytes(end - begin));
+    } finally {
+        handle.close();
     }
 }
 
 export const files: FileService = {
     async importFile(temporaryUri, path) {
         const destination = getPrivateFile(path);
-        destination.parentDirectory.create({intermediates: true, idempotent: true});
+        createParentDirectory(destination);
         await new File(temporaryUri).move(destination);
     },
+    createWriter,
     getUri: async (path) => getPrivateFile(path).uri,
     getByteCount: async (uri) => new File(uri).size,
+    getFreeByteCount: async () => Paths.availableDiskSpace,
+    hasFile: async (path) => getPrivateFile(path).exists,
+    readText: (path) => getPrivateFile(path).text(),
+    readBase64,
+    async listDirectory(path) {
+        const directory = getPrivateDirectory(path);
+        return directory.exists ? directory.list().map(({name}) => name) : [];
+    },
+    async shareFile(path, {fileName, mimeType}) {
+        // The copy outlives the call, because on Android the receiving app reads it after `shareAsync` resolves.
+        const source = getPrivateFile(path);
+        const namedCopy = new File(source.parentDirectory, 'shared', fileName);
+        createParentDirectory(namedCopy);
+        await source.copy(namedCopy, {overwrite: true});
+        await shareAsync(namedCopy.uri, {mimeType, dialogTitle: fileName});
+    },
     deleteFile: (path) => deleteIfPresent(getPrivateFile(path)),
+    deleteDirectory: (path) => deleteIfPresent(getPrivateDirectory(path)),
     deleteTemporaryFile: (uri) => deleteIfPresent(new File(uri)),
 };

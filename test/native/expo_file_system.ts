@@ -1,12 +1,51 @@
 export const fileSizesByUri = new Map();
 
-export const Paths = {document: 'file:///documents', cache: 'file:///cache'};
+/** Only the files that were written through `File` have content. */
+const contentsByUri = new Map();
 
-export class File {
-    parentDirectory = {create: jest.fn()};
+export const Paths = {document: 'file:///documents', cache: 'file:///cache', availableDiskSpace: 10 ** 10};
 
+export const FileMode = {ReadOnly: 'r'};
+
+function storeContent(uri, content) {
+    contentsByUri.set(uri, content);
+    fileSizesByUri.set(uri, content.length);
+}
+
+class Entry {
     constructor(...segments) {
-        this.uri = segments.join('/');
+        this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
+    }
+
+    get name() {
+        return this.uri.split('/').at(-1);
+    }
+}
+
+export class Directory extends Entry {
+    create = jest.fn();
+
+    get descendantUris() {
+        return [...fileSizesByUri.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+    }
+
+    get exists() {
+        return this.descendantUris.length > 0;
+    }
+
+    list() {
+        const names = new Set(this.descendantUris.map((uri) => uri.slice(this.uri.length + 1).split('/')[0]));
+        return [...names].map((name) => new Entry(this, name));
+    }
+
+    delete() {
+        this.descendantUris.forEach((uri) => fileSizesByUri.delete(uri));
+    }
+}
+
+export class File extends Entry {
+    get parentDirectory() {
+        return new Directory(this.uri.slice(0, this.uri.lastIndexOf('/')));
     }
 
     get exists() {
@@ -17,14 +56,43 @@ export class File {
         return fileSizesByUri.get(this.uri) ?? 0;
     }
 
+    create() {
+        storeContent(this.uri, Buffer.alloc(0));
+    }
+
+    write(bytes, {append = false} = {}) {
+        storeContent(this.uri, Buffer.concat(append ? [contentsByUri.get(this.uri), bytes] : [bytes]));
+    }
+
+    open() {
+        const content = contentsByUri.get(this.uri);
+        return {
+            offset: 0,
+            readBytes(length) {
+                return content.subarray(this.offset, this.offset + length);
+            },
+            close: jest.fn(),
+        };
+    }
+
+    async text() {
+        return contentsByUri.get(this.uri).toString();
+    }
+
     delete() {
         if (!fileSizesByUri.delete(this.uri)) {
             throw new Error(`file ${this.uri} does not exist`);
         }
     }
 
-    async move(destination) {
+    async copy(destination) {
         fileSizesByUri.set(destination.uri, this.size);
+        contentsByUri.set(destination.uri, contentsByUri.get(this.uri));
+    }
+
+    async move(destination) {
+        await this.copy(destination);
         this.delete();
+        this.uri = destination.uri;
     }
 }

@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+
+import {GUTTER} from '@constants/theme';
+import {createStylesHook} from '@context/theme';
+
+import {AppText} from './app_text';
+
+import type {ReactNode} from 'react';
+
+type Props = {
+    title?: string;
+    footer?: string;
+    children: ReactNode;
+};
+
+const useStyles = createStylesHook((theme) => ({
+    group: {gap: 8},
+    card: {borderRadius: 12, overflow: 'hidden', backgroundColor: theme.background},
+
+    // Each row draws a divider at its top. The card clips the first one.
+    rows: {marginTop: -StyleSheet.hairlineWidth},
+    text: {paddingHorizontal: GUTTER},
+}));
+
+export function SettingsGroup({title, footer, children}: Props) {
+    const styles = useStyles();
+    return (
+        <View style={styles.group}>
+            {title !== undefined && (
+                <AppText
+                    role='heading'
+                    size='small'
+                    color='secondaryText'
+                    isBold={true}
+                    style={styles.text}
+                >
+                    {title}
+                </AppText>
+            )}
+            <View style={styles.card}>
+                <View style={styles.rows}>{children}</View>
+            </View>
+            {footer !== undefined && (
+                <AppText
+                    size='caption'
+                    color='secondaryText'
+                    style={styles.text}
+                >
+                    {footer}
+                </AppText>
+            )}
+        </View>
+    );
+}

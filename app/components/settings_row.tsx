@@ -1,0 +1,125 @@
+import {Pressable, StyleSheet, Switch, View} from 'react-native';
+
+import {GUTTER} from '@constants/theme';
+import {createStylesHook, useTheme} from '@context/theme';
+
+import {AppText} from './app_text';
+import {Icon, type IconName} from './icon';
+
+import type {PropsWithChildren} from 'react';
+
+type ContentProps = {
+    icon: IconName;
+    label: string;
+    description?: string;
+    isDestructive?: boolean;
+};
+
+type RowProps = ContentProps & {
+    value?: string;
+    onPress: () => void;
+    testID?: string;
+};
+
+type SwitchRowProps = ContentProps & {
+    isOn: boolean;
+    isDisabled?: boolean;
+    onChange: (isOn: boolean) => void;
+    testID?: string;
+};
+
+const useStyles = createStylesHook((theme) => ({
+    row: {flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: GUTTER},
+    pressed: {backgroundColor: theme.pressedBackground},
+    content: {
+        flex: 1,
+        minHeight: 52,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 8,
+        paddingVertical: 8,
+        paddingRight: 12,
+        borderTopWidth: StyleSheet.hairlineWidth,
+        borderTopColor: theme.divider,
+    },
+    texts: {flex: 1},
+    labelLine: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8},
+    switchFrame: {pointerEvents: 'none'},
+}));
+
+function RowContent(props: PropsWithChildren<ContentProps & {value?: string}>) {
+    const {icon, label, value, description, isDestructive, children} = props;
+    const styles = useStyles();
+    return (
+        <>
+            <Icon
+                name={icon}
+                color={isDestructive ? 'error' : 'secondaryText'}
+            />
+            <View style={styles.content}>
+                <View style={styles.texts}>
+                    <View style={styles.labelLine}>
+                        <AppText color={isDestructive ? 'error' : 'headerText'}>{label}</AppText>
+                        {value !== undefined && <AppText color='secondaryText'>{value}</AppText>}
+                    </View>
+                    {description !== undefined && (
+                        <AppText
+                            size='small'
+                            color='secondaryText'
+                        >
+                            {description}
+                        </AppText>
+                    )}
+                </View>
+                {children}
+            </View>
+        </>
+    );
+}
+
+/** A row of a `SettingsGroup` that opens a screen or a sheet, or runs an action. */
+export function SettingsRow({onPress, testID, ...contentProps}: RowProps) {
+    const styles = useStyles();
+    return (
+        <Pressable
+            role='button'
+            onPress={() => onPress()}
+            style={({pressed}) => [styles.row, pressed && styles.pressed]}
+            testID={testID}
+        >
+            <RowContent {...contentProps}>
+                {!contentProps.isDestructive && <Icon name='chevron-right'/>}
+            </RowContent>
+        </Pressable>
+    );
+}
+
+/** The whole row is the control, because a switch alone is smaller than the minimum touch target. */
+export function SettingsSwitchRow({isOn, isDisabled, onChange, testID, ...contentProps}: SwitchRowProps) {
+    const theme = useTheme();
+    const styles = useStyles();
+    return (
+        <Pressable
+            role='switch'
+            aria-checked={isOn}
+            disabled={isDisabled}
+            onPress={() => onChange(!isOn)}
+            style={({pressed}) => [styles.row, pressed && styles.pressed]}
+            testID={testID}
+        >
+            <RowContent {...contentProps}>
+                <View
+                    aria-hidden={true}
+                    style={styles.switchFrame}
+                >
+                    <Switch
+                        value={isOn}
+                        disabled={isDisabled}
+                        trackColor={{true: theme.primary, false: theme.disabled}}
+                        thumbColor={theme.lightLabel}
+                    />
+                </View>
+            </RowContent>
+        </Pressable>
+    );
+}
