@@ -24,7 +24,7 @@ function parseErrorBody(bodyText: string): unknown {
 }
 
 /** A response without an error code comes from a proxy. Except for its size limit, the server counts as unreachable. */
-function convertErrorResponse(status: number, body: unknown): AppError {
+export function convertErrorResponse(status: number, body: unknown): AppError {
     if (isErrorResponse(body)) {
         return {code: body.code, status, details: body.details};
     }
@@ -32,7 +32,7 @@ function convertErrorResponse(status: number, body: unknown): AppError {
 }
 
 /** Aborts `send` after REQUEST_TIMEOUT_MS without a call to `restartTimeout`. A rejection becomes an error result. */
-async function runWithTimeout<Data>(
+export async function runWithTimeout<Data>(
     send: (signal: AbortSignal, restartTimeout: () => void) => Promise<Result<Data>>,
 ): Promise<Result<Data>> {
     const controller = new AbortController();

@@ -66,7 +66,7 @@ export function OutboxItemSheet({item, onClose, onEdit}: Props) {
         if (onEdit) {
             onEdit();
         } else if (item.kind === 'taskAction') {
-            navigation.navigate('DocumentDetail', {documentId: item.payload.documentId});
+            navigation.navigate('DocumentDetail', {documentId: item.payload.documentId, outboxItemId: item.id});
         } else {
             navigation.navigate('Scan', {outboxItemId: item.id});
         }

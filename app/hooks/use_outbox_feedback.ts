@@ -10,6 +10,7 @@ import {useAppStore} from './store';
 import {useAppNavigation} from './use_app_navigation';
 
 import type {CreatedDocument} from '@typings/api';
+import type {AppError} from '@typings/result';
 
 /** Shows a snack bar when the server files an upload or an outbox item fails. */
 export function useOutboxFeedback() {
@@ -35,13 +36,24 @@ export function useOutboxFeedback() {
             });
         }
 
+        function announceFailure(error: AppError) {
+            showSnackBar({
+                tone: 'error',
+                text: intl.formatMessage({id: 'outbox.failed', defaultMessage: 'Not sent. {reason}'}, {reason: formatError(intl, error)}),
+                action: {
+                    label: intl.formatMessage({id: 'outbox.title', defaultMessage: 'Outbox'}),
+                    onPress: () => navigation.navigate('Outbox'),
+                },
+            });
+        }
+
         return store.dispatch(addListener({
             matcher: isAnyOf(outboxItemSent, outboxItemSaved),
             effect(action) {
                 if (outboxItemSent.match(action) && 'displayId' in action.payload.response) {
                     announceDocument(action.payload.response);
                 } else if (outboxItemSaved.match(action) && action.payload.state === 'failed' && action.payload.error) {
-                    showSnackBar({tone: 'error', text: formatError(intl, action.payload.error)});
+                    announceFailure(action.payload.error);
                 }
             },
         }));

@@ -1,7 +1,8 @@
-import {isAnyOf, isRejectedWithValue} from '@reduxjs/toolkit';
+import {isAnyOf, isRejectedWithValue, type PayloadAction} from '@reduxjs/toolkit';
 
 import {cacheDocument, hideDocument, loadDocumentCache} from '@actions/local/document_cache';
 import {syncCachedDocuments} from '@actions/remote/document_cache';
+import {syncCachedFiles} from '@actions/remote/file_cache';
 import {documentsApi} from '@client/rest/documents';
 import {tasksApi} from '@client/rest/tasks';
 import {selectIsForeground, selectIsOnline} from '@selectors/device';
@@ -17,6 +18,10 @@ import type {ManagerContext} from './manager';
 import type {AppError} from '@typings/result';
 
 const {getDocument} = documentsApi.endpoints;
+
+function isFailedRequest(action: unknown): action is PayloadAction<AppError> {
+    return isRejectedWithValue(action);
+}
 
 /** Returns a function that starts `run`. All the calls that arrive during a run cause one more run after it. */
 function createRunScheduler(run: () => Promise<void>) {
@@ -44,9 +49,16 @@ export function startCacheManager({dispatch, getState, startListening}: ManagerC
         return !isStopped && selectIsOnline(state) && selectIsForeground(state) && selectIsCacheLoaded(state);
     }
 
+    // Files have their own scheduler, so that a long download never delays a revalidation.
+    const scheduleFileSync = createRunScheduler(async () => {
+        if (canSync()) {
+            await dispatch(syncCachedFiles());
+        }
+    });
     const scheduleDocumentSync = createRunScheduler(async () => {
         if (canSync()) {
             await dispatch(syncCachedDocuments());
+            scheduleFileSync();
         }
     });
 
@@ -65,6 +77,7 @@ export function startCacheManager({dispatch, getState, startListening}: ManagerC
         matcher: getDocument.matchFulfilled,
         async effect({payload: document}) {
             await dispatch(cacheDocument(document, {openedAt: Date.now(), hasUnreportedView: false}));
+            scheduleFileSync();
         },
     });
     startListening({
@@ -76,7 +89,7 @@ export function startCacheManager({dispatch, getState, startListening}: ManagerC
             }
         },
     });
-    startListening({matcher: isRejectedWithValue(), effect: ({payload}) => hideForbiddenDocument(payload as AppError)});
+    startListening({matcher: isFailedRequest, effect: ({payload: error}) => hideForbiddenDocument(error)});
     startListening({actionCreator: outboxItemSaved, effect: ({payload: item}) => hideForbiddenDocument(item.error)});
 
     return () => {

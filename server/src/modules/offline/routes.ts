@@ -5,7 +5,6 @@ import { defineRoute } from '../../http/define-route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { getDocumentDetail } from '../documents/get-document-detail.ts';
-import { getReadableDocument } from '../documents/get-readable-document.ts';
 import { documentDetailSchema } from '../documents/schemas.ts';
 import { listDocumentRevisions } from './list-document-revisions.ts';
 
@@ -23,10 +22,10 @@ export const offlineRoutes = [
     params: idParamsSchema,
     response: documentDetailSchema,
     async handle({ user, params }) {
-      const document = await getReadableDocument(user, params.id);
+      const document = await getDocumentDetail(user, params.id);
       const documentDisplayId = document.displayId;
       await recordAuditEvent(user, { category: 'download', action: 'prefetched', documentDisplayId });
-      return getDocumentDetail(user, document);
+      return document;
     },
   }),
 
