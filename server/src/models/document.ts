@@ -27,6 +27,8 @@ export class Document extends Model<InferAttributes<Document>, InferCreationAttr
   declare selectedAssigneeId: CreationOptional<string | null>;
   /** Whether a stage was approved since the last submission. */
   declare hasStageApproval: CreationOptional<boolean>;
+  /** Whether the draft's type changed, so that the next submission applies the folder rules. */
+  declare hasTypeChange: CreationOptional<boolean>;
   declare metadata: Metadata;
   declare pageCount: number;
   declare ownerId: string;
@@ -56,6 +58,7 @@ export function initDocument(sequelize: Sequelize): void {
       dueAt: DataTypes.DATE,
       selectedAssigneeId: DataTypes.UUID,
       hasStageApproval: { type: DataTypes.BOOLEAN, defaultValue: false },
+      hasTypeChange: { type: DataTypes.BOOLEAN, defaultValue: false },
       metadata: DataTypes.JSONB,
       pageCount: DataTypes.INTEGER,
       ownerId: DataTypes.UUID,

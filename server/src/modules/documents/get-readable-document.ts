@@ -6,13 +6,14 @@ import { Document } from '../../models/document.ts';
 import { Folder } from '../../models/folder.ts';
 import type { User } from '../../models/user.ts';
 
-/** Returns the document with `folder` loaded. A document of another environment is reported as missing. */
-export async function getReadableDocument(
-  user: User,
+type ReadOptions = Pick<FindOptions, 'transaction' | 'lock'>;
+
+async function getEnvironmentDocument(
+  environmentId: string,
   documentId: string,
-  { transaction, lock }: Pick<FindOptions, 'transaction' | 'lock'> = {},
+  { transaction, lock }: ReadOptions,
 ): Promise<Document> {
-  const where = { id: documentId, environmentId: user.environmentId };
+  const where = { id: documentId, environmentId };
   const document = await Document.findOne({ where, transaction, lock });
   if (!document) {
     throw new ApiError('not_found', `document ${documentId} does not exist`);
@@ -20,6 +21,25 @@ export async function getReadableDocument(
 
   // A separate query: after a wait for the row lock, a join would still see the folder from before a move.
   document.folder = await Folder.findByPk(document.folderId, { rejectOnEmpty: true, transaction });
+  return document;
+}
+
+/** Locks a document and loads its `folder` with no access or version check, for jobs and administrators. */
+export function lockEnvironmentDocument(
+  environmentId: string,
+  documentId: string,
+  transaction: Transaction,
+): Promise<Document> {
+  return getEnvironmentDocument(environmentId, documentId, { transaction, lock: transaction.LOCK.NO_KEY_UPDATE });
+}
+
+/** Returns the document with `folder` loaded. A document of another environment is reported as missing. */
+export async function getReadableDocument(
+  user: User,
+  documentId: string,
+  options: ReadOptions = {},
+): Promise<Document> {
+  const document = await getEnvironmentDocument(user.environmentId, documentId, options);
   if (!canReadFolder(user, document.folder)) {
     throw new ApiError('document_read_forbidden', `user ${user.id} cannot read document ${documentId}`, { documentId });
   }

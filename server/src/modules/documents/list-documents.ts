@@ -1,38 +1,74 @@
-import { Op, type WhereOptions } from 'sequelize';
+import { z } from 'zod';
 
 import { findReadableFolderIds } from '../../access/folder-access.ts';
-import { buildPage, decodeCursor, timestampCursorSchema, type Page, type PageQuery } from '../../http/pagination.ts';
+import { getDatabase } from '../../database/connection.ts';
+import { buildPage, decodeCursor, pageQuerySchema, type Page } from '../../http/pagination.ts';
 import { Document } from '../../models/document.ts';
 import type { User } from '../../models/user.ts';
+import { sanitizeText } from '../../text-processing/sanitize-text.ts';
 import { loadDocumentTypeLookup } from '../document-types/get-document-type.ts';
 import { serializeDocument, type SerializedDocument } from './serialize-document.ts';
 
-function getCursorCondition(cursor: string): WhereOptions<Document> {
-  const [updatedAt, id] = decodeCursor(cursor, timestampCursorSchema);
-  return {
-    updatedAt: { [Op.lte]: updatedAt },
-    [Op.or]: [{ updatedAt: { [Op.lt]: updatedAt } }, { id: { [Op.lt]: id } }],
-  };
+export const documentListQuerySchema = pageQuerySchema.extend({
+  folderId: z.uuid().toLowerCase().optional(),
+  sort: z.enum(['updated', 'title', 'due']).meta({ id: 'DocumentSort' }).default('updated'),
+});
+
+type DocumentListQuery = z.infer<typeof documentListQuerySchema>;
+
+interface SortOrder {
+  /** Each expression has an index on `(folder_id, expression, id)`. */
+  expression: string;
+  direction: 'ASC' | 'DESC';
+  keySchema: z.ZodType<string>;
+  getKey(document: Document): string | Date;
 }
 
-export async function listDocuments(
-  user: User,
-  query: PageQuery & { folderId?: string },
-): Promise<Page<SerializedDocument>> {
+const SORT_ORDERS: Record<DocumentListQuery['sort'], SortOrder> = {
+  updated: {
+    expression: 'updated_at',
+    direction: 'DESC',
+    keySchema: z.iso.datetime(),
+    getKey: ({ updatedAt }) => updatedAt,
+  },
+  title: {
+    expression: 'title',
+    direction: 'ASC',
+    keySchema: z.string().overwrite(sanitizeText),
+    getKey: ({ title }) => title,
+  },
+  due: {
+    expression: "coalesce(due_at, 'infinity')",
+    direction: 'ASC',
+    keySchema: z.iso.datetime().or(z.literal('infinity')),
+    getKey: ({ dueAt }) => dueAt ?? 'infinity',
+  },
+};
+
+/** Reads at most one page from each folder's index range, so the cost does not depend on the folders' sizes. */
+function findDocumentRows(folderIds: string[], { sort, cursor, limit }: DocumentListQuery): Promise<Document[]> {
+  const { expression, direction, keySchema } = SORT_ORDERS[sort];
+  const [sortKey, id] = cursor ? decodeCursor(cursor, z.tuple([keySchema, z.uuid()])) : [];
+  const cursorCondition = cursor ? `(${expression}, id) ${direction === 'ASC' ? '>' : '<'} ($sortKey, $id)` : 'true';
+  const orderAndLimit = `ORDER BY ${expression} ${direction}, id ${direction} LIMIT $rowCount`;
+
+  return getDatabase().query(
+    `SELECT documents.*
+     FROM unnest($folderIds::uuid[]) AS listed_folder_id,
+       LATERAL (
+         SELECT * FROM documents WHERE folder_id = listed_folder_id AND ${cursorCondition} ${orderAndLimit}
+       ) AS documents
+     ${orderAndLimit}`,
+    { bind: { folderIds, sortKey, id, rowCount: limit + 1 }, model: Document, mapToModel: true },
+  );
+}
+
+export async function listDocuments(user: User, query: DocumentListQuery): Promise<Page<SerializedDocument>> {
   const readableFolderIds = await findReadableFolderIds(user);
-  const rows = await Document.findAll({
-    where: {
-      folderId: readableFolderIds.filter((id) => !query.folderId || id === query.folderId),
-      ...(query.cursor && getCursorCondition(query.cursor)),
-    },
-    order: [
-      ['updatedAt', 'DESC'],
-      ['id', 'DESC'],
-    ],
-    limit: query.limit + 1,
-  });
+  const folderIds = readableFolderIds.filter((id) => !query.folderId || id === query.folderId);
+  const rows = await findDocumentRows(folderIds, query);
 
   const getType = await loadDocumentTypeLookup(user.environmentId);
-  const { items, nextCursor } = buildPage(rows, query.limit, (row) => [row.updatedAt, row.id]);
+  const { items, nextCursor } = buildPage(rows, query.limit, (row) => [SORT_ORDERS[query.sort].getKey(row), row.id]);
   return { items: items.map((document) => serializeDocument(document, getType(document.type))), nextCursor };
 }

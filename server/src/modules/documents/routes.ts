@@ -1,13 +1,11 @@
-import { z } from 'zod';
-
 import { defineRoute } from '../../http/define-route.ts';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
+import { createPageSchema } from '../../http/pagination.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { getDocumentDetail } from './get-document-detail.ts';
-import { getReadableDocument } from './get-readable-document.ts';
-import { listDocuments } from './list-documents.ts';
+import { documentListQuerySchema, listDocuments } from './list-documents.ts';
 import { documentDetailSchema, documentSchema } from './schemas.ts';
+import { documentWriteRoutes } from './write-routes.ts';
 
 export const documentRoutes = [
   defineRoute({
@@ -16,7 +14,7 @@ export const documentRoutes = [
     method: 'get',
     path: '/documents',
     access: 'user',
-    query: pageQuerySchema.extend({ folderId: z.uuid().optional() }),
+    query: documentListQuerySchema,
     response: createPageSchema(documentSchema),
     handle: ({ user, query }) => listDocuments(user, query),
   }),
@@ -30,9 +28,11 @@ export const documentRoutes = [
     params: idParamsSchema,
     response: documentDetailSchema,
     async handle({ user, params }) {
-      const document = await getReadableDocument(user, params.id);
+      const document = await getDocumentDetail(user, params.id);
       await recordAuditEvent(user, { category: 'view', action: 'viewed', documentDisplayId: document.displayId });
-      return getDocumentDetail(user, document);
+      return document;
     },
   }),
+
+  ...documentWriteRoutes,
 ];

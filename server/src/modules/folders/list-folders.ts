@@ -32,16 +32,23 @@ export async function listFolders(user: User): Promise<z.infer<typeof folderSche
     return canReadFolder(user, parent) ? parent.id : findReadableAncestorId(parent);
   }
 
-  return folders
-    .filter((folder) => canReadFolder(user, folder))
-    .map((folder) => ({
-      id: folder.id,
-      name: folder.name,
-      parentId: findReadableAncestorId(folder),
-      ruleId: folder.ruleId,
-      allowedRoles: folder.allowedRoles,
-      allowedDepartments: folder.allowedDepartments,
-      canWrite: canWriteFolder(user, folder),
-      documentCount: folder.documentCount,
-    }));
+  const readableFolders = folders.filter((folder) => canReadFolder(user, folder));
+  const totalCountsById = new Map<string, number>();
+  for (const { id, documentCount } of readableFolders) {
+    for (let folder = foldersById.get(id); folder; folder = foldersById.get(folder.parentId)) {
+      totalCountsById.set(folder.id, (totalCountsById.get(folder.id) ?? 0) + documentCount);
+    }
+  }
+
+  return readableFolders.map((folder) => ({
+    id: folder.id,
+    name: folder.name,
+    parentId: findReadableAncestorId(folder),
+    ruleId: folder.ruleId,
+    allowedRoles: folder.allowedRoles,
+    allowedDepartments: folder.allowedDepartments,
+    canWrite: canWriteFolder(user, folder),
+    documentCount: folder.documentCount,
+    totalDocumentCount: totalCountsById.get(folder.id) ?? 0,
+  }));
 }

@@ -10,5 +10,6 @@ export const folderSchema = z
     allowedDepartments: z.array(z.uuid()),
     canWrite: z.boolean(),
     documentCount: z.int(),
+    totalDocumentCount: z.int().meta({ description: 'Includes the documents of readable descendants' }),
   })
   .meta({ id: 'Folder' });

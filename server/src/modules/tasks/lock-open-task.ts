@@ -5,10 +5,24 @@ import type { Document } from '../../models/document.ts';
 import { Task } from '../../models/task.ts';
 import type { User } from '../../models/user.ts';
 import { lockDocument, type VersionedInput } from '../documents/get-readable-document.ts';
-import { getExpectedAssignees } from '../workflows/get-expected-assignees.ts';
+import { findActionableTask } from '../workflows/open-tasks.ts';
 
 export interface TaskActionInput extends VersionedInput {
-  taskId: string;
+  /** A bulk item names no task: a user has at most one open task on a document. */
+  taskId?: string;
+}
+
+async function assertTaskOpenForUser(user: User, document: Document, taskId: string, transaction: Transaction) {
+  const task = await Task.findOne({ where: { id: taskId, documentId: document.id }, transaction });
+  if (!task) {
+    throw new ApiError('not_found', `document ${document.id} has no task ${taskId}`);
+  }
+  if (task.assigneeId !== user.id) {
+    throw new ApiError('task_not_assigned', `task ${task.id} is not assigned to user ${user.id}`);
+  }
+  if (task.state !== 'open') {
+    throw new ApiError('task_not_open', `task ${task.id} has state ${task.state}`);
+  }
 }
 
 /** Locks the document and returns the user's open task with `stage` loaded. Eligibility is checked under the lock. */
@@ -18,21 +32,12 @@ export async function lockOpenTask(
   transaction: Transaction,
 ): Promise<{ document: Document; task: Task }> {
   const document = await lockDocument(user, input, transaction);
-  const where = { id: input.taskId, documentId: document.id };
-  const task = await Task.findOne({ where, include: 'stage', transaction });
+  if (input.taskId) {
+    await assertTaskOpenForUser(user, document, input.taskId, transaction);
+  }
+  const task = await findActionableTask(user, document, transaction);
   if (!task) {
-    throw new ApiError('not_found', `document ${document.id} has no task ${input.taskId}`);
-  }
-  if (task.assigneeId !== user.id) {
-    throw new ApiError('task_not_assigned', `task ${task.id} is not assigned to user ${user.id}`);
-  }
-  if (task.state !== 'open') {
-    throw new ApiError('task_not_open', `task ${task.id} has state ${task.state}`);
-  }
-
-  const assignees = await getExpectedAssignees(document, task.stage, transaction);
-  if (!assignees.some(({ assigneeId }) => assigneeId === user.id)) {
-    throw new ApiError('task_not_assigned', `user ${user.id} is no longer eligible for stage ${task.stageId}`);
+    throw new ApiError('task_not_assigned', `user ${user.id} is not an eligible assignee of document ${document.id}`);
   }
   return { document, task };
 }

@@ -8,7 +8,7 @@ import type { Stage } from '../../models/stage.ts';
 import { Substitution } from '../../models/substitution.ts';
 import { User } from '../../models/user.ts';
 
-interface ExpectedAssignee {
+export interface ExpectedAssignee {
   assigneeId: string;
   onBehalfOfId: string | null;
 }
@@ -19,21 +19,26 @@ function getEligibilityCondition(document: Document, stage: Stage): WhereOptions
   return { [Op.and]: [getReaderCondition(document.folder), { id: { [Op.notIn]: excludedUserIds } }] };
 }
 
+export function findEligibleRoleHolders(document: Document, stage: Stage, transaction?: Transaction): Promise<User[]> {
+  return User.findAll({
+    attributes: ['id', 'displayName'],
+    where: { [Op.and]: [getEligibilityCondition(document, stage), { roles: { [Op.contains]: [stage.assigneeRole] } }] },
+    order: ['displayName', 'id'],
+    transaction,
+  });
+}
+
 /** Returns who must hold an open task: the selected assignee, else the role's holders, plus current substitutes. */
 export async function getExpectedAssignees(
   document: Document,
   stage: Stage,
-  transaction: Transaction,
+  transaction?: Transaction,
 ): Promise<ExpectedAssignee[]> {
   const eligibilityCondition = getEligibilityCondition(document, stage);
-  const holderCondition = document.selectedAssigneeId
-    ? { id: document.selectedAssigneeId }
-    : { roles: { [Op.contains]: [stage.assigneeRole] } };
-  const holders = await User.findAll({
-    attributes: ['id'],
-    where: { [Op.and]: [eligibilityCondition, holderCondition] },
-    transaction,
-  });
+  const { selectedAssigneeId } = document;
+  const holders = selectedAssigneeId
+    ? await User.findAll({ where: { [Op.and]: [eligibilityCondition, { id: selectedAssigneeId }] }, transaction })
+    : await findEligibleRoleHolders(document, stage, transaction);
 
   const { timeZone } = await Environment.findByPk(document.environmentId, { rejectOnEmpty: true, transaction });
   const today = formatInTimeZone(new Date(), timeZone, 'yyyy-MM-dd');

@@ -1,11 +1,12 @@
 import { addHours } from 'date-fns/addHours';
 import type { Transaction } from 'sequelize';
 
+import { ApiError } from '../../errors.ts';
 import type { Document, DocumentStatus } from '../../models/document.ts';
 import { Stage } from '../../models/stage.ts';
-import { Task } from '../../models/task.ts';
 import { Workflow } from '../../models/workflow.ts';
 import { getExpectedAssignees } from './get-expected-assignees.ts';
+import { cancelOpenTasks, createStageTasks } from './open-tasks.ts';
 
 // The transitions set attributes on a locked document whose `folder` is loaded. The caller saves the document.
 
@@ -19,11 +20,11 @@ export function getNextStage(stage: Stage, stages: Stage[]): Stage | undefined {
   return isFinalStage ? undefined : stages.find(({ id }) => id === stage.nextStageIds[0]);
 }
 
-async function cancelOpenTasks(document: Document, transaction: Transaction): Promise<void> {
-  await Task.update(
-    { state: 'cancelled', completedAt: new Date() },
-    { where: { documentId: document.id, state: 'open' }, transaction },
-  );
+export function getCurrentStageId({ id, status, currentStageId }: Document): string {
+  if (!currentStageId) {
+    throw new ApiError('status_conflict', `document ${id} must have status in_process, has ${status}`);
+  }
+  return currentStageId;
 }
 
 /** Cancels the remaining open tasks and opens the tasks of `stage`. A stage without assignees waits. */
@@ -32,13 +33,12 @@ export async function enterStage(
   { stage, selectedAssigneeId = null }: { stage: Stage; selectedAssigneeId?: string | null },
   transaction: Transaction,
 ): Promise<void> {
-  await cancelOpenTasks(document, transaction);
+  await cancelOpenTasks({ documentId: document.id }, transaction);
   const dueAt = addHours(new Date(), stage.dueHours);
   document.set({ status: 'in_process', currentStageId: stage.id, dueAt, selectedAssigneeId });
 
   const assignees = await getExpectedAssignees(document, stage, transaction);
-  const tasks = assignees.map((assignee) => ({ ...assignee, documentId: document.id, stageId: stage.id, dueAt }));
-  await Task.bulkCreate(tasks, { transaction });
+  await createStageTasks(document, assignees, transaction);
 }
 
 /** Enters the first stage of the type's current workflow revision. A type without a workflow is archived. */
@@ -58,6 +58,6 @@ export async function startWorkflow(document: Document, transaction: Transaction
 }
 
 export async function endWorkflow(document: Document, status: DocumentStatus, transaction: Transaction): Promise<void> {
-  await cancelOpenTasks(document, transaction);
+  await cancelOpenTasks({ documentId: document.id }, transaction);
   document.set({ status, currentStageId: null, dueAt: null, selectedAssigneeId: null });
 }
