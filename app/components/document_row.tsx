@@ -1,7 +1,7 @@
-import {memo} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 
-import {useAppNavigation} from '@hooks/use_app_navigation';
+import {useSelectableRow} from '@hooks/use_selectable_row';
 import {formatDateTime} from '@utils/format';
 
 import {AppText} from './app_text';
@@ -13,18 +13,26 @@ import type {Document} from '@typings/api';
 
 type Props = {
     document: Document;
+
+    /** Enables selection by a long press. The screen must then render `SelectionBar`. */
+    isSelectable?: boolean;
+    showsDueTime?: boolean;
+
+    /** Shown under the subtitle, such as a search snippet. */
+    children?: ReactNode;
 };
 
-export const DocumentRow = memo(function DocumentRow({document}: Props) {
+export const DocumentRow = memo(function DocumentRow({document, isSelectable = false, showsDueTime, children}: Props) {
     const intl = useIntl();
-    const navigation = useAppNavigation();
+    const rowProps = useSelectableRow(document, isSelectable);
 
     return (
         <ListRow
             title={document.title}
             subtitle={`${document.typeName} · ${document.displayId}`}
             leading={<IconTile icon='file-text-outline'/>}
-            onPress={() => navigation.navigate('DocumentDetail', {documentId: document.id})}
+            body={children}
+            {...rowProps}
             testID='document.row'
         >
             <StatusTag document={document}/>
@@ -34,6 +42,14 @@ export const DocumentRow = memo(function DocumentRow({document}: Props) {
             >
                 {formatDateTime(intl, document.updatedAt)}
             </AppText>
+            {showsDueTime && document.dueAt && (
+                <AppText
+                    size='caption'
+                    isBold={true}
+                >
+                    {intl.formatMessage({id: 'documents.due', defaultMessage: 'Due {dueTime}'}, {dueTime: formatDateTime(intl, document.dueAt)})}
+                </AppText>
+            )}
         </ListRow>
     );
 });

@@ -14,6 +14,9 @@ type Props = {
     leading: ReactNode;
     trailing?: ReactNode;
 
+    /** A full-width block under the subtitle, such as a search snippet. */
+    body?: ReactNode;
+
     /** Tags and captions under the subtitle. */
     children?: ReactNode;
 
@@ -47,7 +50,7 @@ const useStyles = createStylesHook((theme) => ({
 }));
 
 export function ListRow(props: Props) {
-    const {title, subtitle, leading, trailing, children, isSelected, hasErrorEdge, ...pressableProps} = props;
+    const {title, subtitle, leading, trailing, body, children, isSelected, hasErrorEdge, ...pressableProps} = props;
     const styles = useStyles();
 
     return (
@@ -84,6 +87,7 @@ export function ListRow(props: Props) {
                             {subtitle}
                         </AppText>
                     )}
+                    {body}
                     {children ? <View style={styles.details}>{children}</View> : null}
                 </View>
                 {trailing}

@@ -1,8 +1,9 @@
 import {useIntl} from 'react-intl';
-import {Platform} from 'react-native';
 
+import {NUMERIC_KEYBOARD} from '@constants/keyboard';
 import {formatFieldProblem} from '@i18n/field_problem_messages';
 
+import {DateField} from './date_field';
 import {SelectField} from './select_field';
 import {TextField} from './text_field';
 
@@ -17,9 +18,6 @@ type Props = {
     problem?: FieldProblem;
     onChange: (value: string) => void;
 };
-
-// The iOS numeric keypad has no minus sign and only the locale's decimal separator.
-const NUMERIC_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** The input for one field of a document type, chosen by its `dataType`. */
 export function MetadataField({field, value, problem, onChange}: Props) {
@@ -43,12 +41,20 @@ export function MetadataField({field, value, problem, onChange}: Props) {
         );
     }
 
-    const datePlaceholder = intl.formatMessage({id: 'field.date_placeholder', defaultMessage: 'DD.MM.YYYY'});
+    if (field.dataType === 'date') {
+        return (
+            <DateField
+                {...commonProps}
+                value={value ?? ''}
+                onChange={onChange}
+            />
+        );
+    }
+
     return (
         <TextField
             {...commonProps}
             value={value ?? ''}
-            placeholder={field.dataType === 'date' ? datePlaceholder : undefined}
             keyboardType={field.dataType === 'text' ? 'default' : NUMERIC_KEYBOARD}
             onChangeText={onChange}
         />

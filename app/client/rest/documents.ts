@@ -2,7 +2,7 @@ import {api, callApi} from './api';
 
 import type {DocumentDetail} from '@typings/api';
 
-const documentsApi = api.injectEndpoints({
+export const documentsApi = api.injectEndpoints({
     endpoints: (build) => ({
         getDocument: build.query<DocumentDetail, string>({
             queryFn: (id, queryApi) => callApi(queryApi, (http) => http.GET('/documents/{id}', {params: {path: {id}}})),
@@ -13,7 +13,12 @@ const documentsApi = api.injectEndpoints({
 
 export const {useGetDocumentQuery} = documentsApi;
 
-/** Returns the action that refetches a document and the lists that show it. */
+/** Returns the action that refetches the documents and the lists that show them. */
+export function invalidateDocuments(documentIds: string[]) {
+    const documentTags = documentIds.map((id) => ({type: 'Document' as const, id}));
+    return api.util.invalidateTags(['Inbox', 'Folders', 'DocumentList', ...documentTags]);
+}
+
 export function invalidateDocument(documentId: string) {
-    return api.util.invalidateTags(['Inbox', 'Folders', 'DocumentList', {type: 'Document', id: documentId}]);
+    return invalidateDocuments([documentId]);
 }

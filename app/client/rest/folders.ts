@@ -1,20 +1,23 @@
 import {api, callApi, CURSOR_PAGING, type Page} from './api';
 
-import type {Document, Folder} from '@typings/api';
+import type {Document, DocumentSort, Folder} from '@typings/api';
 
-const foldersApi = api.injectEndpoints({
+export const foldersApi = api.injectEndpoints({
     endpoints: (build) => ({
         getFolders: build.query<Page<Folder>, void>({
             queryFn: (_argument, queryApi) => callApi(queryApi, (http) => http.GET('/folders')),
             providesTags: ['Folders'],
         }),
-        getFolderDocuments: build.infiniteQuery<Page<Document>, {folderId: string}, string>({
+        getFolderDocuments: build.infiniteQuery<Page<Document>, {folderId: string; sort: DocumentSort}, string>({
             infiniteQueryOptions: CURSOR_PAGING,
             queryFn({queryArg, pageParam}, queryApi) {
                 const query = {...queryArg, cursor: pageParam};
                 return callApi(queryApi, (http) => http.GET('/documents', {params: {query}}));
             },
             providesTags: ['DocumentList'],
+
+            // A folder reopens at its top, where refetching every page of the last visit would be wasted.
+            keepUnusedDataFor: 0,
         }),
     }),
 });

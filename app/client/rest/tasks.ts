@@ -3,7 +3,7 @@ import {MAX_PAGE_SIZE} from '@contract/limits';
 import {api, callApi} from './api';
 
 import type {ApiClient} from '../create_client';
-import type {InboxTask} from '@typings/api';
+import type {DocumentWriteResult, InboxTask} from '@typings/api';
 import type {OutboxItemOfKind} from '@typings/outbox';
 
 export const tasksApi = api.injectEndpoints({
@@ -32,7 +32,11 @@ export const tasksApi = api.injectEndpoints({
 
 export const {useGetInboxQuery} = tasksApi;
 
-export function sendTaskAction(client: ApiClient, {id, payload}: OutboxItemOfKind<'taskAction'>) {
+export function sendTaskAction(
+    client: ApiClient,
+    {id, payload, files}: OutboxItemOfKind<'taskAction'>,
+    onProgress: (fraction: number) => void,
+) {
     const params = {path: {id: payload.documentId, taskId: payload.taskId}, header: {'Idempotency-Key': id}};
     const {version} = payload;
 
@@ -41,6 +45,25 @@ export function sendTaskAction(client: ApiClient, {id, payload}: OutboxItemOfKin
             const body = {version, note: payload.note};
             return client.sendRequest((http) => http.POST('/documents/{id}/tasks/{taskId}/approve', {params, body}));
         }
+        case 'forward': {
+            const body = {version, stageId: payload.stageId, assigneeId: payload.assigneeId, note: payload.note};
+            return client.sendRequest((http) => http.POST('/documents/{id}/tasks/{taskId}/forward', {params, body}));
+        }
+        case 'supplement':
+            return client.sendUpload<DocumentWriteResult>({
+                path: `/documents/${payload.documentId}/tasks/${payload.taskId}/supplement`,
+                idempotencyKey: id,
+                fields: {
+                    version: String(version),
+                    metadata: JSON.stringify(payload.metadata),
+                    ...(payload.title && {title: payload.title}),
+                    ...(payload.note && {note: payload.note}),
+                    ...(payload.attachment && {fileName: payload.attachment.name}),
+                },
+                fileFieldName: 'file',
+                files,
+                onProgress,
+            });
         case 'reject': {
             const body = {version, reason: payload.reason};
             return client.sendRequest((http) => http.POST('/documents/{id}/tasks/{taskId}/reject', {params, body}));

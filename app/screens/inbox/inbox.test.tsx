@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 
 import {buildPage, buildTask} from '@test/factories';
 import {ErrorReply} from '@test/fake_server';
@@ -29,6 +29,14 @@ describe('InboxScreen', () => {
         const [firstRow] = await screen.findAllByTestId('inbox.task.row');
 
         expect(firstRow).toHaveTextContent(/Overdue since 1 Mar 2025/);
+    });
+
+    it('should select a task on a long press', async () => {
+        await renderInbox(buildPage([buildTask()]));
+
+        await fireEventAsync(await screen.findByTestId('inbox.task.row'), 'longPress');
+
+        expect(screen.getByText('1 selected')).toBeOnTheScreen();
     });
 
     it('should mark a task overdue when its due time passes', async () => {

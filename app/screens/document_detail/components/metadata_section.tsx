@@ -1,7 +1,10 @@
 import {useIntl} from 'react-intl';
 
+import {Button} from '@components/button';
 import {LabelledValue} from '@components/labelled_value';
 import {Section} from '@components/section';
+import {useAppNavigation} from '@hooks/use_app_navigation';
+import {commonMessages} from '@i18n/common_messages';
 import {defineMessages} from '@i18n/define_messages';
 import {formatFieldValue} from '@utils/format';
 
@@ -20,9 +23,21 @@ const messages = defineMessages({
 
 export function MetadataSection({document}: Props) {
     const intl = useIntl();
+    const navigation = useAppNavigation();
+
     return (
         <Section
             title={intl.formatMessage(messages.title)}
+            action={document.allowedActions.includes('edit') && (
+                <Button
+                    label={intl.formatMessage(commonMessages.edit)}
+                    icon='pencil-outline'
+                    variant='link'
+                    isCompact={true}
+                    onPress={() => navigation.navigate('EditDocument', {documentId: document.id})}
+                    testID='document_detail.edit.button'
+                />
+            )}
             testID='document_detail.metadata'
         >
             <LabelledValue

@@ -1,4 +1,4 @@
-import {skipToken} from '@reduxjs/toolkit/query/react';
+import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
 
 import {useGetFolderDocumentsInfiniteQuery} from '@client/rest/folders';
@@ -6,41 +6,62 @@ import {DocumentRow} from '@components/document_row';
 import {EmptyState} from '@components/empty_state';
 import {QueryView} from '@components/query_view';
 import {RefreshableList} from '@components/refreshable_list';
+import {Spinner} from '@components/spinner';
 
 import {FolderRow} from './folder_row';
 import {SCAN_BUTTON_CLEARANCE} from './scan_button';
 
-import type {Folder} from '@typings/api';
+import type {Document, DocumentSort, Folder} from '@typings/api';
 
 type Props = {
+    folderId: string;
+    sort: DocumentSort;
 
-    /** Undefined at the top level, which holds folders only. */
-    folderId: string | undefined;
-    subfolders: Folder[];
+    /** The whole tree. */
+    folders: Folder[];
     onOpenFolder: (folderId: string) => void;
     onRefreshFolders: () => Promise<unknown>;
 };
 
-export function FolderContents({folderId, subfolders, onOpenFolder, onRefreshFolders}: Props) {
+/** Lists a folder's subfolders, then its documents. */
+export function FolderContents({folderId, sort, folders, onOpenFolder, onRefreshFolders}: Props) {
     const intl = useIntl();
-    const query = useGetFolderDocumentsInfiniteQuery(folderId ? {folderId} : skipToken);
+    const query = useGetFolderDocumentsInfiniteQuery({folderId, sort});
+    const pages = query.currentData?.pages;
+
+    // A document that changed between two page requests can be in both pages, and list keys must be unique.
+    const rows = useMemo(() => pages && [
+        ...folders.filter(({parentId}) => parentId === folderId),
+        ...new Map(pages.flatMap(({items}) => items).map((document) => [document.id, document])).values(),
+    ], [folders, folderId, pages]);
+
+    function renderRow({item}: {item: Folder | Document}) {
+        return 'displayId' in item ? (
+            <DocumentRow
+                document={item}
+                isSelectable={true}
+                showsDueTime={sort === 'due'}
+            />
+        ) : (
+            <FolderRow
+                folder={item}
+                onOpen={onOpenFolder}
+            />
+        );
+    }
 
     return (
-        <QueryView query={{...query, data: folderId ? query.currentData?.pages : []}}>
-            {(pages) => (
+        <QueryView query={{...query, data: rows}}>
+            {(data) => (
                 <RefreshableList
-                    data={[...subfolders, ...pages.flatMap((page) => page.items)]}
+                    data={data}
                     keyExtractor={(item) => item.id}
                     getItemType={(item) => ('displayId' in item ? 'document' : 'folder')}
-                    renderItem={({item}) => ('displayId' in item ? <DocumentRow document={item}/> : (
-                        <FolderRow
-                            folder={item}
-                            onOpen={onOpenFolder}
-                        />
-                    ))}
+                    renderItem={renderRow}
                     contentContainerStyle={SCAN_BUTTON_CLEARANCE}
                     onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-                    onRefresh={() => Promise.all([onRefreshFolders(), folderId && query.refetch()])}
+                    onRefresh={() => Promise.all([onRefreshFolders(), query.refetch({refetchCachedPages: false})])}
+                    ListFooterComponent={query.isFetchingNextPage ? Spinner : null}
                     ListEmptyComponent={(
                         <EmptyState
                             icon='folder-outline'
@@ -48,6 +69,7 @@ export function FolderContents({folderId, subfolders, onOpenFolder, onRefreshFol
                             description={intl.formatMessage({id: 'documents.empty.description', defaultMessage: 'Tap + to scan one. Paraph files it for you.'})}
                         />
                     )}
+                    testID='documents.list'
                 />
             )}
         </QueryView>

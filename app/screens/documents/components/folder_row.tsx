@@ -11,12 +11,12 @@ type Props = {
     onOpen: (folderId: string) => void;
 };
 
-export function FolderRow({folder: {id, name, documentCount}, onOpen}: Props) {
+export function FolderRow({folder: {id, name, totalDocumentCount}, onOpen}: Props) {
     const intl = useIntl();
     return (
         <ListRow
             title={name}
-            subtitle={intl.formatMessage({id: 'documents.count', defaultMessage: '{documentCount, plural, one {# document} other {# documents}}'}, {documentCount})}
+            subtitle={intl.formatMessage({id: 'documents.count', defaultMessage: '{documentCount, plural, one {# document} other {# documents}}'}, {documentCount: totalDocumentCount})}
             leading={(
                 <IconTile
                     icon='folder-outline'

@@ -4,7 +4,9 @@ import {Pressable} from 'react-native';
 import {Icon} from '@components/icon';
 import {GUTTER} from '@constants/theme';
 import {createStylesHook} from '@context/theme';
+import {useAppSelector} from '@hooks/store';
 import {useAppNavigation} from '@hooks/use_app_navigation';
+import {selectSelectedDocuments} from '@selectors/selection';
 
 const BUTTON_SIZE = 56;
 
@@ -31,8 +33,9 @@ export function ScanButton() {
     const intl = useIntl();
     const styles = useStyles();
     const navigation = useAppNavigation();
+    const hasSelection = useAppSelector((state) => selectSelectedDocuments(state).length > 0);
 
-    return (
+    return !hasSelection && (
         <Pressable
             role='button'
             aria-label={intl.formatMessage({id: 'documents.scan', defaultMessage: 'Scan a document'})}

@@ -7,7 +7,7 @@ import {ListRow} from '@components/list_row';
 import {OutboxStateTag} from '@components/outbox_state_tag';
 import {Tag} from '@components/tag';
 import {useAppSelector} from '@hooks/store';
-import {useAppNavigation} from '@hooks/use_app_navigation';
+import {useSelectableRow} from '@hooks/use_selectable_row';
 import {defineMessages} from '@i18n/define_messages';
 import {selectQueuedDecision} from '@selectors/outbox';
 import {formatDateTime, formatFieldValue} from '@utils/format';
@@ -26,7 +26,7 @@ const messages = defineMessages({
 
 export const TaskRow = memo(function TaskRow({task, isOverdue}: Props) {
     const intl = useIntl();
-    const navigation = useAppNavigation();
+    const rowProps = useSelectableRow(task.document);
     const queuedDecision = useAppSelector((state) => selectQueuedDecision(state, task.documentId));
     const {title, typeName, listFields} = task.document;
     const fieldTexts = listFields.map(({label, dataType, value}) => (
@@ -46,7 +46,7 @@ export const TaskRow = memo(function TaskRow({task, isOverdue}: Props) {
                 />
             )}
             hasErrorEdge={isOverdue}
-            onPress={() => navigation.navigate('DocumentDetail', {documentId: task.documentId})}
+            {...rowProps}
             testID='inbox.task.row'
         >
             <Tag

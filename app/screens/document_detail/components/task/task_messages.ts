@@ -1,6 +1,6 @@
 import {defineMessages} from '@i18n/define_messages';
 
-export const taskActionMessages = defineMessages({
-    approve: {id: 'task.approve', defaultMessage: 'Approve'},
-    reject: {id: 'task.reject', defaultMessage: 'Reject'},
+export const taskMessages = defineMessages({
+    note: {id: 'task.note', defaultMessage: 'Note (optional)'},
+    changedAfterApproval: {id: 'task.changed_after_approval', defaultMessage: 'Changed after approval'},
 });

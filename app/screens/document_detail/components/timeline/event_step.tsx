@@ -1,10 +1,13 @@
 import {useIntl} from 'react-intl';
 
 import {AppText} from '@components/app_text';
-import {defineMessages} from '@i18n/define_messages';
+import {Tag} from '@components/tag';
 import {formatDateTime} from '@utils/format';
 
-import {TimelineStep} from './timeline_step';
+import {formatEventDetails, formatEventTitle} from '../../format_event';
+import {taskMessages} from '../task/task_messages';
+
+import {TimelineStep, type StepKind} from './timeline_step';
 
 import type {MovementEvent} from '@typings/api';
 
@@ -13,23 +16,19 @@ type Props = {
     isLast: boolean;
 };
 
-const actionMessages = defineMessages({
-    created: {id: 'timeline.created', defaultMessage: 'Created'},
-    approved: {id: 'timeline.approved', defaultMessage: 'Approved: {stageName}'},
-    rejected: {id: 'timeline.rejected', defaultMessage: 'Rejected: {stageName}'},
-    supplemented: {id: 'timeline.supplemented', defaultMessage: 'Supplemented'},
-    forwarded: {id: 'timeline.forwarded', defaultMessage: 'Forwarded'},
-    moved: {id: 'timeline.moved', defaultMessage: 'Moved'},
-    updated: {id: 'timeline.updated', defaultMessage: 'Edited'},
-    submitted: {id: 'timeline.submitted', defaultMessage: 'Submitted'},
-    withdrawn: {id: 'timeline.withdrawn', defaultMessage: 'Withdrawn'},
-    archived: {id: 'timeline.archived', defaultMessage: 'Archived'},
-    restored: {id: 'timeline.restored', defaultMessage: 'Restored'},
-    reassigned: {id: 'timeline.reassigned', defaultMessage: 'Reassigned'},
-});
+// Forward must never look like an approval, so it has no check mark.
+const STEP_KINDS: Partial<Record<MovementEvent['action'], StepKind>> = {
+    rejected: 'rejected',
+    forwarded: 'forwarded',
+    withdrawn: 'withdrawn',
+    supplemented: 'changed',
+    updated: 'changed',
+};
 
-export function EventStep({event: {action, stageName, actorName, onBehalfOf, at, note}, isLast}: Props) {
+export function EventStep({event, isLast}: Props) {
     const intl = useIntl();
+    const {action, actorName, onBehalfOf, at, note} = event;
+    const details = formatEventDetails(intl, event);
     const actor = onBehalfOf ? intl.formatMessage(
         {id: 'timeline.on_behalf_of', defaultMessage: '{actorName} on behalf of {principalName}'},
         {actorName, principalName: onBehalfOf.displayName},
@@ -37,11 +36,18 @@ export function EventStep({event: {action, stageName, actorName, onBehalfOf, at,
 
     return (
         <TimelineStep
-            kind={action === 'rejected' ? 'rejected' : 'past'}
-            title={intl.formatMessage(actionMessages[action], {stageName})}
+            kind={STEP_KINDS[action] ?? 'past'}
+            title={formatEventTitle(intl, event)}
             caption={`${actor} · ${formatDateTime(intl, at)}`}
             isLast={isLast}
         >
+            {event.isChangedAfterApproval && (
+                <Tag
+                    tone='warning'
+                    label={intl.formatMessage(taskMessages.changedAfterApproval)}
+                />
+            )}
+            {details.length > 0 && <AppText size='small'>{details.join('\n')}</AppText>}
             {note !== null && <AppText size='small'>{note}</AppText>}
         </TimelineStep>
     );

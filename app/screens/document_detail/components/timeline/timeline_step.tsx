@@ -9,12 +9,17 @@ import type {ReactNode} from 'react';
 const DOTS = {
     past: {icon: 'check', fill: 'success', iconColor: 'darkLabel'},
     rejected: {icon: 'close', fill: 'errorFill', iconColor: 'lightLabel'},
+    forwarded: {icon: 'arrow-right', fill: 'border', iconColor: 'text'},
+    withdrawn: {icon: 'reply-outline', fill: 'border', iconColor: 'text'},
+    changed: {icon: 'pencil-outline', fill: 'border', iconColor: 'text'},
     current: {icon: 'arrow-right', fill: 'primary', iconColor: 'lightLabel'},
     next: {icon: 'dots-horizontal', fill: 'chip', iconColor: 'secondaryText'},
 } as const;
 
+export type StepKind = keyof typeof DOTS;
+
 type Props = {
-    kind: keyof typeof DOTS;
+    kind: StepKind;
     title: string;
     caption: string;
     isLast: boolean;

@@ -1,0 +1,28 @@
+import {useState} from 'react';
+
+import type {DocumentDetail} from '@typings/api';
+import type {NewOutboxItem, OutboxFile, OutboxItem, TaskDecision} from '@typings/outbox';
+import type {AppError, Result} from '@typings/result';
+
+type EnqueueItem = (item: NewOutboxItem) => Promise<Result<OutboxItem>>;
+
+const TASK_CLOSED_ERROR: AppError = {code: 'task_not_open'};
+
+/** Queues an action on the user's task. `error` also reports a task that closed while the form was open. */
+export function useTaskSubmission(document: DocumentDetail, version: number, enqueueItem: EnqueueItem) {
+    const [storageError, setStorageError] = useState<AppError>();
+    const {id: documentId, title, currentUserTask: task} = document;
+
+    /** Resolves with whether the action is in the outbox. */
+    async function enqueueAction(decision: TaskDecision, files: OutboxFile[] = []) {
+        if (!task) {
+            return false;
+        }
+        const payload = {...decision, documentId, taskId: task.id, version};
+        const {error} = await enqueueItem({kind: 'taskAction', payload, title, files});
+        setStorageError(error);
+        return error === undefined;
+    }
+
+    return {enqueueAction, isTaskClosed: !task, error: task ? storageError : TASK_CLOSED_ERROR};
+}
