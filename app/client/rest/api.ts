@@ -7,7 +7,7 @@ import type {AppError} from '@typings/result';
 /** The root of all endpoints. Each resource file adds its own with `injectEndpoints`. */
 export const api = createApi({
     baseQuery: fakeBaseQuery<AppError>(),
-    tagTypes: ['Inbox', 'Notifications', 'Folders', 'DocumentList', 'Document'],
+    tagTypes: ['Inbox', 'Notifications', 'Folders', 'Filters', 'DocumentList', 'Document'],
     refetchOnMountOrArgChange: true,
     refetchOnFocus: true,
     refetchOnReconnect: true,
@@ -20,6 +20,11 @@ export function callApi<Data>({extra}: BaseQueryApi, call: ApiCall<Data>) {
 }
 
 export type Page<Item> = {items: Item[]; nextCursor: string | null};
+
+/** An item that changed between two page requests can be in both pages, and list keys must be unique. */
+export function getUniqueItems<Item extends {id: string}>(pages: Page<Item>[]) {
+    return [...new Map(pages.flatMap(({items}) => items).map((item) => [item.id, item])).values()];
+}
 
 /** The `infiniteQueryOptions` of a keyset list. The server treats an empty cursor as the first page. */
 export const CURSOR_PAGING = {
