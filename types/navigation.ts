@@ -1,9 +1,11 @@
+import type {SearchCriteria} from './api';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
 
 export type TabParamList = {
     Inbox: undefined;
     Documents: undefined;
+    Search: undefined;
     Profile: undefined;
 };
 
@@ -23,6 +25,9 @@ export type RootStackParamList = {
     Rules: undefined;
     Outbox: undefined;
     RecentDocuments: undefined;
+    Filters: undefined;
+    FilterResults: {filterId: string};
+    EditFilter: {id?: string; name?: string; criteria: SearchCriteria};
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<RootStackParamList, Name>;

@@ -35,6 +35,7 @@ const messages = defineMessages({
     task_not_assigned: {id: 'error.task_not_assigned', defaultMessage: 'This task is not assigned to you.'},
     task_not_open: {id: 'error.task_not_open', defaultMessage: 'This task is already closed.'},
     too_many_code_attempts: {id: 'error.too_many_code_attempts', defaultMessage: 'Too many wrong codes. Ask for a new one.'},
+    too_many_filters: {id: 'error.too_many_filters', defaultMessage: 'You can save up to {maxFilterCount} filters. Delete one first.'},
     too_many_pages: {id: 'error.too_many_pages', defaultMessage: 'A scan can have up to 30 pages.'},
     too_many_sign_in_codes: {id: 'error.too_many_sign_in_codes', defaultMessage: 'Too many codes were requested. Try again in 15 minutes.'},
     unauthenticated: {id: 'error.unauthenticated', defaultMessage: 'Your session has ended. Sign in again.'},

@@ -9,6 +9,9 @@ import {DiscussionScreen} from '@screens/discussion/discussion';
 import {DocumentDetailScreen} from '@screens/document_detail/document_detail';
 import {EditDocumentScreen} from '@screens/document_detail/edit_document';
 import {SupplementTaskScreen} from '@screens/document_detail/supplement_task';
+import {EditFilterScreen} from '@screens/edit_filter/edit_filter';
+import {FilterResultsScreen} from '@screens/filter_results/filter_results';
+import {FiltersScreen} from '@screens/filters/filters';
 import {NewDiscussionScreen} from '@screens/new_discussion/new_discussion';
 import {NotificationsScreen} from '@screens/notifications/notifications';
 import {OutboxScreen} from '@screens/outbox/outbox';
@@ -98,6 +101,18 @@ const signedInScreens = (
         <Stack.Screen
             name='RecentDocuments'
             component={RecentDocumentsScreen}
+        />
+        <Stack.Screen
+            name='Filters'
+            component={FiltersScreen}
+        />
+        <Stack.Screen
+            name='FilterResults'
+            component={FilterResultsScreen}
+        />
+        <Stack.Screen
+            name='EditFilter'
+            component={EditFilterScreen}
         />
     </>
 );

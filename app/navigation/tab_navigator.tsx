@@ -5,6 +5,7 @@ import {useOutboxFeedback} from '@hooks/use_outbox_feedback';
 import {DocumentsScreen} from '@screens/documents/documents';
 import {InboxScreen} from '@screens/inbox/inbox';
 import {ProfileScreen} from '@screens/profile/profile';
+import {SearchScreen} from '@screens/search/search';
 
 import {usePendingLink} from './pending_link';
 import {TabBar} from './tab_bar';
@@ -30,6 +31,10 @@ export function TabNavigator() {
             <Tab.Screen
                 name='Documents'
                 component={DocumentsScreen}
+            />
+            <Tab.Screen
+                name='Search'
+                component={SearchScreen}
             />
             <Tab.Screen
                 name='Profile'

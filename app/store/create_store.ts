@@ -20,6 +20,7 @@ import {notificationsSlice} from './notifications';
 import {offlineSlice} from './offline';
 import {outboxSlice} from './outbox';
 import {previewProgressSlice} from './preview_progress';
+import {recentQueriesSlice} from './recent_queries';
 import {selectionSlice} from './selection';
 import {sessionSlice} from './session';
 import {settingsSlice} from './settings';
@@ -42,6 +43,7 @@ const rootReducer = combineSlices(
     offlineSlice,
     outboxSlice,
     previewProgressSlice,
+    recentQueriesSlice,
     selectionSlice,
     sessionSlice,
     settingsSlice,
@@ -65,7 +67,7 @@ export function createStore(extra: ThunkExtra, storage: PersistStorage) {
         key: 'paraph',
         version: PERSISTED_SCHEMA_VERSION,
         storage,
-        whitelist: [sessionSlice.name, settingsSlice.name, offlineSlice.name],
+        whitelist: [sessionSlice.name, settingsSlice.name, offlineSlice.name, recentQueriesSlice.name],
 
         // With its default timeout of 5 s, redux-persist overwrites slowly read data with the initial state.
         timeout: 0,
