@@ -1,9 +1,10 @@
 import javascript from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
 import typescript from 'typescript-eslint';
 
 export default defineConfig(
-  globalIgnores(['**/dist', '.data']),
+  globalIgnores(['**/dist', '.data', 'console/src/api/schema.ts']),
   javascript.configs.recommended,
   typescript.configs.strict,
   {
@@ -17,5 +18,6 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
     },
   },
-  { files: ['src/**'], rules: { 'no-console': 'error' } },
+  { files: ['src/**', 'console/src/**'], rules: { 'no-console': 'error' } },
+  { files: ['console/src/**'], extends: [reactHooks.configs.flat.recommended] },
 );

@@ -4,7 +4,9 @@ import { seedDemoEnvironments } from './demo/seed-demo-data.ts';
 import { startTemporaryServer } from './start-temporary-server.ts';
 
 const server = await startTemporaryServer();
-await seedDemoEnvironments();
+if (!process.argv.includes('--empty')) {
+  await seedDemoEnvironments();
+}
 process.send?.({ url: server.url, config: server.context.config });
 
 await waitForShutdownSignal();

@@ -5,14 +5,17 @@ import { seedDemoData } from './demo/seed-demo-data.ts';
 import { describeStartupError } from './describe-startup-error.ts';
 import { createFakeMailer } from './fake-mailer.ts';
 import { startDevelopmentServer } from './start-development-server.ts';
+import { watchConsole } from './watch-console.ts';
 
 try {
   await createDatabaseIfMissing(DEVELOPMENT_DATABASE_URL);
+  watchConsole();
   const mailer = createFakeMailer(({ to, text }) => console.log(`Mail to ${to}: ${text.replaceAll('\n', ' ')}`));
   const server = await startDevelopmentServer(process.env, mailer);
   await seedDemoData(server.context);
 
   console.log(`Server:      ${server.url}`);
+  console.log(`Console:     ${server.url}/console`);
   console.log(`Demo host:   ${DEMO_HOST}`);
   console.log(`Test logins: ${DEMO_USERS.map(({ login }) => login).join(', ')} (each @${DEMO_HOST})`);
   console.log('Sign-in codes are printed here.');
