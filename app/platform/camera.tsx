@@ -1,6 +1,15 @@
-import {useImperativeHandle} from 'react';
+import {useCallback, useImperativeHandle, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Camera, useCameraPermission, usePhotoOutput} from 'react-native-vision-camera';
+import {
+    Camera,
+    CommonResolutions,
+    useCameraDevice,
+    useCameraPermission,
+    useFrameOutput,
+    usePhotoOutput,
+    type Frame,
+} from 'react-native-vision-camera';
+import {createSynchronizable} from 'react-native-worklets';
 
 import type {CameraPermission, CameraPreviewProps, CameraService} from '@typings/platform/camera';
 
@@ -16,8 +25,52 @@ function usePermission(): CameraPermission {
     return {status: PERMISSION_STATUSES[status], requestPermission};
 }
 
-function CameraPreview({ref, isActive, onError}: CameraPreviewProps) {
+function useHasTorch() {
+    return useCameraDevice('back')?.hasTorch ?? false;
+}
+
+function useLuminanceOutput(onFrame: CameraPreviewProps['onFrame'], frameIntervalMs: number) {
+    const [lastFrameTime] = useState(() => createSynchronizable(0));
+
+    const readFrame = useCallback((frame: Frame) => {
+        'worklet';
+        try {
+            if (Date.now() - lastFrameTime.getBlocking() < frameIntervalMs) {
+                return;
+            }
+            lastFrameTime.setBlocking(Date.now());
+
+            // Plane 0 of a YUV frame is its luminance. On Android, the plane's own width includes the row padding.
+            const plane = frame.getPlanes()[0];
+            if (plane) {
+                const {width, height, orientation} = frame;
+                const pixels = new Uint8Array(plane.getPixelBuffer());
+                onFrame({width, height, orientation, pixels, bytesPerRow: plane.bytesPerRow});
+            }
+        } finally {
+            frame.dispose();
+        }
+    }, [frameIntervalMs, lastFrameTime, onFrame]);
+
+    return useFrameOutput({
+        // The aspect ratio of the preview and the photo.
+        targetResolution: CommonResolutions.HD_4_3,
+        pixelFormat: 'yuv',
+        onFrame: readFrame,
+
+        // Frames that arrive during `onFrame` are dropped by design. The default handler logs a warning for each.
+        onFrameDropped: () => undefined,
+    });
+}
+
+function CameraPreview({ref, isActive, isTorchOn, frameIntervalMs, onFrame, onError}: CameraPreviewProps) {
     const photoOutput = usePhotoOutput({containerFormat: 'jpeg'});
+    const frameOutput = useLuminanceOutput(onFrame, frameIntervalMs);
+    const [isRunning, setIsRunning] = useState(false);
+
+    // Android rejects even 'off' without a torch or a running session, and a stopped session turns the torch off.
+    const canSetTorch = useHasTorch() && isRunning;
+    const torchMode = isTorchOn ? 'on' : 'off';
 
     useImperativeHandle(ref, () => ({
         async capturePhoto() {
@@ -26,17 +79,22 @@ function CameraPreview({ref, isActive, onError}: CameraPreviewProps) {
         },
     }), [photoOutput]);
 
+    // The default orientation source is the accelerometer, which is unreliable when the phone is level above a desk.
     return (
         <Camera
             style={StyleSheet.absoluteFill}
             device='back'
             isActive={isActive}
-            outputs={[photoOutput]}
+            outputs={[photoOutput, frameOutput]}
+            orientationSource='interface'
+            torchMode={canSetTorch ? torchMode : undefined}
             resizeMode='contain'
             enableNativeTapToFocusGesture={true}
+            onStarted={() => setIsRunning(true)}
+            onStopped={() => setIsRunning(false)}
             onError={onError}
         />
     );
 }
 
-export const camera: CameraService = {usePermission, Preview: CameraPreview};
+export const camera: CameraService = {usePermission, useHasTorch, Preview: CameraPreview};

@@ -1,16 +1,17 @@
 import '@test/native_modules';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {fireEventAsync, renderAsync, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, renderAsync, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {MAX_PAGE_BYTES} from '@contract/limits';
 import {createApp} from '@init/create_app';
+import {buildCameraFrame, matchCorners, PAGE_CORNERS} from '@test/camera_frames';
 import {buildDocumentType, buildPage, buildSession} from '@test/factories';
 import {createFakeServer} from '@test/fake_server';
 import {fileSizesByUri} from '@test/native/expo_file_system';
 import {installFakeNetwork} from '@test/native/network';
-import {useCameraPermission} from '@test/native/vision_camera';
+import {emitNativeFrame, getCameraProps, useCameraPermission} from '@test/native/vision_camera';
 
 import {nativeServices} from './native_services';
 
@@ -51,28 +52,81 @@ async function openScan(cameraPermission, routes = {}) {
     await pressByTestId('documents.scan.button');
 }
 
+/** Returns a function that lists the uploaded parts of one field. */
+async function openScanForUpload(status) {
+    const receivedParts = [];
+    await openScan({status}, {
+        'POST /documents/:source': ({parts}) => {
+            receivedParts.push(...parts.map((part) => ({...part, byteCount: fileSizesByUri.get(part.uri)})));
+            return {documentId: 'document-1', displayId: 'DOC-2025-00001', version: 1, folderName: 'Contracts'};
+        },
+    });
+    return (fieldName) => receivedParts.filter((part) => part.fieldName === fieldName);
+}
+
+async function capturePages(pageCount) {
+    for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
+        await pressByTestId('scan.shutter.button');
+        await screen.findByText(new RegExp(`^${pageNumber} page`));
+    }
+    await pressByTestId('scan.next.button');
+    await pressByTestId('scan.review.next.button');
+}
+
+/** Resolves with the snack bar's text element. */
+async function uploadContract(contractNumber) {
+    await pressByTestId('scan.type.select');
+    await fireEventAsync.press(await screen.findByRole('radio', {name: 'Contract'}));
+    await typeByTestId('metadata.contractNumber.input', contractNumber);
+    await pressByTestId('scan.upload.button');
+    return screen.findByText(/was filed in/);
+}
+
 describe('the app on native services', () => {
     it('should upload three captured pages of at most 2 MB each', async () => {
-        let pageSizes;
-        await openScan({status: 'authorized'}, {
-            'POST /documents/scan': ({parts}) => {
-                pageSizes = parts.filter((part) => part.fieldName === 'pages').map(({uri}) => fileSizesByUri.get(uri));
-                return {documentId: 'document-1', displayId: 'DOC-2025-00001', version: 1, folderName: 'Key contracts'};
-            },
-        });
+        const getParts = await openScanForUpload('authorized');
 
-        for (const expectedCount of ['1 page', '2 pages', '3 pages']) {
-            await pressByTestId('scan.shutter.button');
-            await screen.findByText(expectedCount);
-        }
-        await pressByTestId('scan.next.button');
-        await pressByTestId('scan.type.select');
-        await fireEventAsync.press(await screen.findByRole('radio', {name: 'Contract'}));
-        await typeByTestId('metadata.contractNumber.input', 'K-118');
-        await pressByTestId('scan.upload.button');
+        await capturePages(3);
+        await uploadContract('K-118');
 
-        expect(await screen.findByText('DOC-2025-00001 was filed in Key contracts.')).toBeOnTheScreen();
-        expect(pageSizes.map((byteCount) => byteCount <= MAX_PAGE_BYTES)).toEqual([true, true, true]);
+        expect(getParts('pages').map(({byteCount}) => byteCount <= MAX_PAGE_BYTES)).toEqual([true, true, true]);
+    });
+
+    it('should name the folder in which the server filed a scan', async () => {
+        await openScanForUpload('authorized');
+
+        await capturePages(1);
+
+        expect(await uploadContract('A-7')).toHaveTextContent('DOC-2025-00001 was filed in Contracts.');
+    });
+
+    it('should upload the corners found in a rotated frame with padded rows', async () => {
+        const getParts = await openScanForUpload('authorized');
+
+        await act(async () => emitNativeFrame(buildCameraFrame({orientation: 'left'})));
+        await capturePages(1);
+        await uploadContract('K-118');
+
+        expect(JSON.parse(getParts('pageCorners')[0].string)).toEqual([matchCorners(PAGE_CORNERS)]);
+    });
+
+    it('should upload a chosen file when camera permission is denied', async () => {
+        const getParts = await openScanForUpload('denied');
+
+        await pressByTestId('scan.choose_file.button');
+        await uploadContract('K-118');
+
+        expect(getParts('file')).toMatchObject([{byteCount: 5000}]);
+        expect(getParts('fileName')).toMatchObject([{string: 'Рахунок №5.pdf'}]);
+    });
+
+    it('should turn the torch on', async () => {
+        await openScan({status: 'authorized'});
+        await act(async () => getCameraProps().onStarted());
+
+        await pressByTestId('scan.torch.button');
+
+        expect(getCameraProps().torchMode).toBe('on');
     });
 
     it('should link to the system settings when camera permission is denied', async () => {
@@ -89,6 +143,35 @@ describe('the app on native services', () => {
         await openScan({status: 'not-determined', requestPermission});
 
         expect(requestPermission).toHaveBeenCalledTimes(1);
+    });
+});
+
+describe('the native camera preview', () => {
+    function renderPreview(props) {
+        return renderAsync(<nativeServices.camera.Preview {...props}/>);
+    }
+
+    it('should not set the torch before the session has started', async () => {
+        await renderPreview({isTorchOn: false});
+
+        expect(getCameraProps().torchMode).toBeUndefined();
+    });
+
+    it('should skip a frame that arrives within the interval', async () => {
+        const onFrame = jest.fn();
+        await renderPreview({frameIntervalMs: 3_600_000, onFrame});
+
+        [buildCameraFrame(), buildCameraFrame()].forEach(emitNativeFrame);
+
+        expect(onFrame).toHaveBeenCalledTimes(1);
+    });
+
+    it('should dispose both processed and skipped frames', async () => {
+        await renderPreview({frameIntervalMs: 3_600_000, onFrame: jest.fn()});
+
+        const frames = [buildCameraFrame(), buildCameraFrame()].map(emitNativeFrame);
+
+        expect(frames.map((frame) => frame.dispose.mock.calls.length)).toEqual([1, 1]);
     });
 });
 

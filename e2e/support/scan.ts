@@ -7,11 +7,13 @@ export async function openScan(page) {
 
 /** Captures `pageCount` pages with the fake camera and continues to the form. */
 export async function capturePages(page, pageCount) {
+    await page.getByTestId('scan.outline').waitFor();
     for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
         await page.getByTestId('scan.shutter.button').click();
         await expect(page.getByTestId('scan.page_count')).toContainText(String(pageNumber));
     }
     await page.getByTestId('scan.next.button').click();
+    await page.getByTestId('scan.review.next.button').click();
 }
 
 export async function fillDocumentForm(page, typeName, fieldTexts) {

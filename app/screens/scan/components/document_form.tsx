@@ -13,7 +13,7 @@ import {useSubmit} from '@hooks/use_submit';
 import {defineMessages} from '@i18n/define_messages';
 
 import type {DocumentType} from '@typings/api';
-import type {ScanPayload} from '@typings/outbox';
+import type {NewDocumentPayload} from '@typings/outbox';
 
 export type DocumentFormValues = {type?: string; title: string; fieldTexts: Record<string, string>};
 
@@ -21,9 +21,12 @@ type Props = {
     documentTypes: DocumentType[];
     values: DocumentFormValues;
     onChange: (values: DocumentFormValues) => void;
-    onSubmit: (payload: ScanPayload, documentType: DocumentType) => Promise<void>;
+    onSubmit: (payload: NewDocumentPayload, documentType: DocumentType) => Promise<void>;
 
-    /** The pages, shown above the fields. */
+    /** Shows the field errors before the first submit. */
+    isInitiallyValidated: boolean;
+
+    /** The pages or the file, shown above the fields. */
     children: ReactNode;
 };
 
@@ -34,9 +37,9 @@ const messages = defineMessages({
     upload: {id: 'scan.form.upload', defaultMessage: 'Upload'},
 });
 
-export function DocumentForm({documentTypes, values, onChange, onSubmit, children}: Props) {
+export function DocumentForm({documentTypes, values, onChange, onSubmit, isInitiallyValidated, children}: Props) {
     const intl = useIntl();
-    const [isValidated, setIsValidated] = useState(false);
+    const [isValidated, setIsValidated] = useState(isInitiallyValidated);
     const {fieldTexts} = values;
     const documentType = documentTypes.find(({key}) => key === values.type);
     const fields = documentType?.fields ?? [];

@@ -1,78 +1,81 @@
+import {useEffect, useRef} from 'react';
 import {useIntl} from 'react-intl';
-import {ScrollView, View} from 'react-native';
+import {Pressable, ScrollView} from 'react-native';
 
-import {IconButton} from '@components/icon_button';
-import {StoredImage} from '@components/stored_image';
+import {AppText} from '@components/app_text';
 import {createStylesHook} from '@context/theme';
-import {defineMessages} from '@i18n/define_messages';
 
-import type {OutboxFile} from '@typings/outbox';
+import {PagePhoto} from './page_photo';
+
+import type {ScanPage} from '@typings/outbox';
 
 type Props = {
-    pages: OutboxFile[];
-    onMove: (page: OutboxFile, newIndex: number) => void;
-    onDelete: (page: OutboxFile) => void;
+    pages: ScanPage[];
+    thumbnailHeight: number;
+    selectedIndex?: number;
+    onSelect: (pageIndex: number) => void;
 };
 
-const messages = defineMessages({
-    page: {id: 'scan.page', defaultMessage: 'Page {pageNumber}'},
-    moveEarlier: {id: 'scan.page.move_earlier', defaultMessage: 'Move page {pageNumber} earlier'},
-    moveLater: {id: 'scan.page.move_later', defaultMessage: 'Move page {pageNumber} later'},
-    delete: {id: 'scan.page.delete', defaultMessage: 'Delete page {pageNumber}'},
-});
+const GAP = 8;
+const BORDER_WIDTH = 2;
 
 const useStyles = createStylesHook((theme) => ({
     strip: {flexGrow: 0},
-    content: {gap: 12},
-    page: {borderWidth: 1, borderRadius: 8, borderColor: theme.border, overflow: 'hidden'},
-    image: {height: 160, backgroundColor: theme.panel},
-    controls: {flexDirection: 'row'},
+    content: {gap: GAP},
+    thumbnail: {borderWidth: BORDER_WIDTH, borderRadius: 4, borderColor: theme.divider, backgroundColor: theme.panel},
+    selected: {borderColor: theme.primary},
+    pressed: {opacity: 0.72},
+    number: {position: 'absolute', left: 0, bottom: 0, paddingHorizontal: 6, backgroundColor: theme.darkLabel},
+    selectedNumber: {backgroundColor: theme.primary},
 }));
 
-export function PageStrip({pages, onMove, onDelete}: Props) {
+export function PageStrip({pages, thumbnailHeight, selectedIndex, onSelect}: Props) {
     const intl = useIntl();
     const styles = useStyles();
+    const scrollView = useRef<ScrollView>(null);
+    const thumbnailWidth = thumbnailHeight * 3 / 4;
+
+    // Keeps the selected page and its predecessor in view.
+    const scrollOffset = Math.max(0, (selectedIndex ?? 0) - 1) * (thumbnailWidth + 2 * BORDER_WIDTH + GAP);
+    useEffect(() => {
+        scrollView.current?.scrollTo({x: scrollOffset});
+    }, [scrollOffset]);
 
     return (
         <ScrollView
+            ref={scrollView}
             horizontal={true}
             style={styles.strip}
             contentContainerStyle={styles.content}
+            onContentSizeChange={() => scrollView.current?.scrollTo({x: scrollOffset, animated: false})}
         >
             {pages.map((page, index) => {
-                const values = {pageNumber: index + 1};
+                const isSelected = index === selectedIndex;
+                const thumbnailStyle = [styles.thumbnail, isSelected && styles.selected];
                 return (
-                    <View
+                    <Pressable
                         key={page.path}
-                        style={styles.page}
+                        role='button'
+                        aria-label={intl.formatMessage({id: 'scan.page', defaultMessage: 'Page {pageNumber}'}, {pageNumber: index + 1})}
+                        accessibilityState={{selected: isSelected}}
+                        onPress={() => onSelect(index)}
+                        style={({pressed}) => [thumbnailStyle, pressed && styles.pressed]}
+                        testID='scan.page.thumbnail'
                     >
-                        <StoredImage
-                            path={page.path}
-                            accessibilityLabel={intl.formatMessage(messages.page, values)}
-                            contentFit='contain'
-                            style={styles.image}
+                        <PagePhoto
+                            page={page}
+                            width={thumbnailWidth}
+                            height={thumbnailHeight}
                         />
-                        <View style={styles.controls}>
-                            <IconButton
-                                icon='chevron-left'
-                                label={intl.formatMessage(messages.moveEarlier, values)}
-                                isDisabled={index === 0}
-                                onPress={() => onMove(page, index - 1)}
-                            />
-                            <IconButton
-                                icon='trash-can-outline'
-                                color='error'
-                                label={intl.formatMessage(messages.delete, values)}
-                                onPress={() => onDelete(page)}
-                            />
-                            <IconButton
-                                icon='chevron-right'
-                                label={intl.formatMessage(messages.moveLater, values)}
-                                isDisabled={index === pages.length - 1}
-                                onPress={() => onMove(page, index + 1)}
-                            />
-                        </View>
-                    </View>
+                        <AppText
+                            size='caption'
+                            color='lightLabel'
+                            isBold={isSelected}
+                            style={[styles.number, isSelected && styles.selectedNumber]}
+                        >
+                            {intl.formatNumber(index + 1)}
+                        </AppText>
+                    </Pressable>
                 );
             })}
         </ScrollView>
