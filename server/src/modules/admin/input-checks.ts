@@ -42,7 +42,10 @@ function getIds(records: { id: string }[]): string[] {
 }
 
 export function createDuplicateError(attribute: string, value: string): ApiError {
-  return new ApiError('duplicate_value', `${attribute} must be unique, received ${value}`, { attribute, value });
+  return new ApiError('duplicate_value', `${attribute} must be unique, received ${value}`, {
+    attribute,
+    subject: value,
+  });
 }
 
 /** Values that differ only in letter case or homoglyphs are duplicates, because an import could not tell them apart. */
