@@ -1,0 +1,155 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {connectivityChanged} from '@store/device';
+import {sessionEnded} from '@store/session';
+import {buildDocument, buildPage} from '@test/factories';
+import {ErrorReply} from '@test/fake_server';
+import {renderWithProviders} from '@test/render';
+
+import {SearchScreen} from './search';
+
+function buildResult(title, snippet = {text: title, highlights: []}) {
+    return {...buildDocument({id: title, title}), titleHighlights: [], snippet};
+}
+
+const TEXT_MATCH = buildResult('Lease', {
+    text: 'Late penalties apply',
+    highlights: [{start: 5, end: 14}],
+    page: {fileId: 'file', pageNumber: 7, attachmentName: null},
+});
+
+function renderSearch(reply = buildPage([TEXT_MATCH])) {
+    return renderWithProviders(SearchScreen, {routes: {'GET /search': reply, 'GET /filters': buildPage()}});
+}
+
+const typeQuery = (query) => fireEvent.changeText(screen.getByTestId('search.query.input'), query);
+
+function submitQuery(query) {
+    typeQuery(query);
+    fireEvent(screen.getByTestId('search.query.input'), 'submitEditing');
+}
+
+describe('SearchScreen', () => {
+    it('should send one request for quickly typed text', async () => {
+        const {server} = await renderSearch();
+
+        ['p', 'pe', 'pen'].forEach(typeQuery);
+        await screen.findByText('Lease');
+
+        expect(server.getRequests('GET /search').map((request) => request.query.query)).toEqual(['pen']);
+    });
+
+    it('should keep newer results when an earlier response arrives late', async () => {
+        let resolveEarlierRequest;
+        const earlierReply = new Promise((resolve) => {
+            resolveEarlierRequest = resolve;
+        });
+        const {server} = await renderSearch(({query}) => (query.query === 'old' ? earlierReply : buildPage([buildResult('Newer')])));
+        typeQuery('old');
+        await waitFor(() => expect(server.getRequests('GET /search')).toHaveLength(1));
+        typeQuery('new');
+        await screen.findByText('Newer');
+
+        await act(async () => resolveEarlierRequest(buildPage([buildResult('Earlier')])));
+
+        expect(screen.getByTestId('document.row')).toHaveTextContent(/Newer/);
+    });
+
+    it('should highlight the matching words', async () => {
+        await renderSearch();
+
+        typeQuery('penalty');
+
+        expect(await screen.findByTestId('search.highlight')).toHaveTextContent('penalties');
+    });
+
+    it.each([
+        [TEXT_MATCH, {name: 'Viewer', params: {documentId: 'Lease', fileId: 'file', pageNumber: 7}}],
+        [buildResult('Lease'), {name: 'DocumentDetail', params: {documentId: 'Lease'}}],
+    ].map(([result, route]) => ({result, route})))('should open $route.name for its kind of match', async ({result, route}) => {
+        const {onNavigate} = await renderSearch(buildPage([result]));
+        typeQuery('lease');
+
+        fireEvent.press(await screen.findByText('Lease'));
+
+        expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining(route));
+    });
+
+    it('should select a result on a long press', async () => {
+        await renderSearch();
+        typeQuery('lease');
+
+        fireEvent(await screen.findByText('Lease'), 'longPress');
+
+        expect(screen.getByText('1 selected')).toBeOnTheScreen();
+    });
+
+    it('should search by a chip without a query', async () => {
+        const {server} = await renderSearch();
+
+        fireEvent.press(screen.getByText('Status'));
+        fireEvent.press(await screen.findByText('Rejected'));
+        fireEvent.press(screen.getByText('Apply'));
+        await screen.findByText('Lease');
+
+        expect(server.getRequests('GET /search')[0].query.statuses).toBe('rejected');
+    });
+
+    it('should refuse a reversed date range', async () => {
+        await renderSearch();
+        fireEvent.press(screen.getByText('Date created'));
+
+        fireEvent.changeText(await screen.findByTestId('criterion_sheet.from.input'), '02.03.2025');
+        fireEvent.changeText(screen.getByTestId('criterion_sheet.to.input'), '01.03.2025');
+        fireEvent.press(screen.getByText('Apply'));
+
+        expect(screen.getByText('The last day cannot be before the first day.')).toBeOnTheScreen();
+    });
+
+    it('should repeat the query when nothing matches', async () => {
+        await renderSearch(buildPage());
+
+        typeQuery('lease');
+
+        expect(await screen.findByText('No results for “lease”')).toBeOnTheScreen();
+    });
+
+    it('should replace the previous results when the next search fails', async () => {
+        await renderSearch(({query}) => (query.query === 'lease' ? buildPage([TEXT_MATCH]) : new ErrorReply(500, 'internal_error')));
+        typeQuery('lease');
+        await screen.findByText('Lease');
+
+        typeQuery('invoice');
+
+        expect(await screen.findByText('Could not load')).toBeOnTheScreen();
+    });
+
+    it('should say that search needs a connection', async () => {
+        const {store} = await renderSearch();
+        typeQuery('lease');
+        await screen.findByText('Lease');
+
+        await act(async () => store.dispatch(connectivityChanged(false)));
+
+        expect(screen.getByText('Search needs a connection')).toBeOnTheScreen();
+    });
+
+    it('should offer a submitted query again', async () => {
+        await renderSearch();
+        submitQuery('lease');
+        typeQuery('');
+
+        fireEvent.press(await screen.findByText('lease'));
+
+        expect(screen.getByTestId('search.query.input')).toHaveDisplayValue('lease');
+    });
+
+    it('should clear recent queries at sign-out', async () => {
+        const {store} = await renderSearch();
+        submitQuery('lease');
+
+        await act(async () => store.dispatch(sessionEnded()));
+
+        expect(store.getState().recentQueries).toEqual([]);
+    });
+});
