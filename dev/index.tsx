@@ -1,5 +1,6 @@
 // The entry point of the browser preview. Query parameters: `apiUrl=<server>`, `camera=denied`.
 // `notifications=granted` or `notifications=denied` presets that permission, and `link=paraph://...` opens a link.
+import './switch_style';
 import './text_input_polyfill';
 
 import {registerRootComponent} from 'expo';
