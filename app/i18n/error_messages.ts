@@ -28,6 +28,7 @@ const messages = defineMessages({
     participant_cannot_read: {id: 'error.participant_cannot_read', defaultMessage: 'One of the participants no longer has access to this document.'},
     preview_unavailable: {id: 'error.preview_unavailable', defaultMessage: 'This file has no preview. You can still download it.'},
     request_timeout: {id: 'error.request_timeout', defaultMessage: 'The server took too long to answer.'},
+    request_too_large: {id: 'error.request_too_large', defaultMessage: 'This is larger than the server accepts.'},
     sign_in_code_invalid: {id: 'error.sign_in_code_invalid', defaultMessage: 'This code is wrong or has expired.'},
     status_conflict: {id: 'error.status_conflict', defaultMessage: 'This is not possible in the current status of the document.'},
     storage_failed: {id: 'error.storage_failed', defaultMessage: 'Could not save on this device. Free up some space and try again.'},
