@@ -2,7 +2,7 @@ import {isAnyOf} from '@reduxjs/toolkit';
 
 import {presentNotification} from '@actions/local/notifications';
 import {pollNotifications, recordMissedNotifications} from '@actions/remote/notifications';
-import {getOutdatedTags, type CacheTags} from '@actions/websocket/get_outdated_tags';
+import {getOutdatedTags, type CacheTag} from '@actions/websocket/get_outdated_tags';
 import {api} from '@client/rest/api';
 import {createPushGateway} from '@client/websocket/push_gateway';
 import {selectIsForeground, selectIsOnline} from '@selectors/device';
@@ -15,25 +15,38 @@ import {logError} from '@utils/logger';
 import type {ManagerContext} from './manager';
 import type {PushMessage} from '@typings/platform/notifications';
 
-/** Messages within this time share one refetch. A bulk action sends one or more messages per document. */
 const INVALIDATION_DELAY_MS = 300;
+
+/** Counts cost the server a search per filter, and every change to any readable document makes them outdated. */
+const FILTER_INVALIDATION_DELAY_MS = 3000;
+
+/** Collects tags for `delayMs`, so that a burst of messages, as from a bulk action, causes one refetch. */
+function createInvalidationBatch(dispatch: ManagerContext['dispatch'], delayMs: number) {
+    const tags: CacheTag[] = [];
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    return {
+        addTag(tag: CacheTag) {
+            if (tags.length === 0) {
+                timer = setTimeout(() => dispatch(api.util.invalidateTags(tags.splice(0))), delayMs);
+            }
+            tags.push(tag);
+        },
+        cancelTimer: () => clearTimeout(timer),
+    };
+}
 
 /** Keeps the gateway registered while a user is signed in, and applies its messages. */
 export function startPushManager({client, services, dispatch, getState, startListening}: ManagerContext) {
     const gateway = services.pushGateway ?? createPushGateway(client, services.openWebSocket);
-    const outdatedTags: CacheTags = [];
-    let invalidationTimer: ReturnType<typeof setTimeout> | undefined;
-
-    function scheduleInvalidation(tags: CacheTags) {
-        outdatedTags.push(...tags);
-        invalidationTimer ??= setTimeout(() => {
-            invalidationTimer = undefined;
-            dispatch(api.util.invalidateTags(outdatedTags.splice(0)));
-        }, INVALIDATION_DELAY_MS);
-    }
+    const mainBatch = createInvalidationBatch(dispatch, INVALIDATION_DELAY_MS);
+    const filterBatch = createInvalidationBatch(dispatch, FILTER_INVALIDATION_DELAY_MS);
 
     async function applyMessage(message: PushMessage) {
-        scheduleInvalidation(getOutdatedTags(message));
+        for (const tag of getOutdatedTags(message)) {
+            const batch = tag === 'Filters' ? filterBatch : mainBatch;
+            batch.addTag(tag);
+        }
         if (message.type === 'notification_created') {
             await dispatch(presentNotification(message.notification));
         } else if (message.type === 'connected') {
@@ -59,7 +72,8 @@ export function startPushManager({client, services, dispatch, getState, startLis
 
     return () => {
         removeMessageListener();
-        clearTimeout(invalidationTimer);
+        mainBatch.cancelTimer();
+        filterBatch.cancelTimer();
         gateway.unregister();
     };
 }

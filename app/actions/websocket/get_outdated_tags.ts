@@ -1,13 +1,13 @@
 import type {api} from '@client/rest/api';
 import type {PushMessage} from '@typings/platform/notifications';
 
-export type CacheTags = Parameters<typeof api.util.invalidateTags>[0];
+export type CacheTag = Parameters<typeof api.util.invalidateTags>[0][number];
 
 /**
  * Returns the tags of the queries that a message makes outdated.
  * Folder and search lists are left alone, because refetching one sends a request for each loaded page.
  */
-export function getOutdatedTags(message: PushMessage): CacheTags {
+export function getOutdatedTags(message: PushMessage): CacheTag[] {
     switch (message.type) {
         case 'connected':
             return ['Inbox', 'Document', 'Filters', 'Notifications'];

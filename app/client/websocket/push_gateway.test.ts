@@ -6,7 +6,6 @@ import {createTestRuntime, startRuntime} from '@test/runtime';
 
 beforeEach(() => {
     jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
-
 });
 
 afterEach(() => {

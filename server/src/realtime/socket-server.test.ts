@@ -5,7 +5,13 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { connectSocket, openSocket } from '../../dev/connect-socket.ts';
 import { startServerProcess } from '../../dev/start-server-process.ts';
 import { createTokenClient } from '../../test/client.ts';
-import { createContract, createContractInProcess, createOrganisation, createUser } from '../../test/factories.ts';
+import {
+  createContract,
+  createContractInProcess,
+  createFolder,
+  createOrganisation,
+  createUser,
+} from '../../test/factories.ts';
 import { postPrivateMessage } from '../../test/notifications.ts';
 import { testServer } from '../../test/server.ts';
 import { executeScript, runTransaction } from '../database/connection.ts';
@@ -44,6 +50,16 @@ describe('delivery', () => {
   });
 
   it('sends nothing about a document that the user cannot read', async () => {
+    const organisation = await createContractInProcess();
+    const hiddenFolder = await createFolder(organisation.environment, { allowedRoles: ['legal'] });
+    const connection = await connectSocket(testServer.url, organisation.member);
+
+    await createContract(organisation, { folderId: hiddenFolder.id });
+
+    expect(await getEventsBefore(connection, organisation.document)).toEqual([]);
+  });
+
+  it('sends nothing about a document of another environment', async () => {
     const { member, document } = await createContractInProcess();
     const connection = await connectSocket(testServer.url, member);
 

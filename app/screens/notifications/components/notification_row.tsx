@@ -17,62 +17,57 @@ type Props = {
     onMarkRead: () => void;
 };
 
-const useStyles = createStylesHook((theme) => ({
-    readButtonSpace: {width: 20},
+const DOT_SIZE = 10;
 
-    // A sibling of the row, because a screen reader cannot reach a button inside another button.
-    readButton: {
-        position: 'absolute',
-        top: 0,
-        right: 0,
-        bottom: 0,
-        width: MIN_TOUCH_SIZE,
-        alignItems: 'center',
-        justifyContent: 'center',
-    },
-    pressed: {backgroundColor: theme.pressedBackground},
-    unreadDot: {width: 10, height: 10, borderRadius: 5, backgroundColor: theme.link},
+const useStyles = createStylesHook((theme) => ({
+    button: {padding: (MIN_TOUCH_SIZE - DOT_SIZE) / 2, borderRadius: MIN_TOUCH_SIZE / 2},
+    pressed: {backgroundColor: theme.border},
+    dot: {width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2, backgroundColor: theme.link},
 }));
+
+function MarkReadButton({onPress}: {onPress: () => void}) {
+    const intl = useIntl();
+    const styles = useStyles();
+    const label = intl.formatMessage({id: 'notifications.mark_read', defaultMessage: 'Mark as read'});
+
+    return (
+        <Pressable
+            role='button'
+            aria-label={label}
+            onPress={onPress}
+            style={({pressed}) => [styles.button, pressed && styles.pressed]}
+            testID='notifications.mark_read.button'
+        >
+            <View style={styles.dot}/>
+        </Pressable>
+    );
+}
 
 export function NotificationRow({notification, onOpen, onMarkRead}: Props) {
     const intl = useIntl();
-    const styles = useStyles();
     const {event, headline, documentTitle, displayId, stageName, actorName, createdAt, read} = notification;
 
     return (
-        <View>
-            <ListRow
-                title={headline}
-                subtitle={documentTitle ?? displayId}
-                leading={<NotificationIcon event={event}/>}
-                trailing={<View style={styles.readButtonSpace}/>}
-                onPress={onOpen}
-                testID='notifications.row'
-            >
-                {stageName !== null && (
-                    <Tag
-                        label={stageName}
-                        tone='info'
-                    />
-                )}
-                <AppText
-                    size='caption'
-                    color='secondaryText'
-                >
-                    {[actorName, formatDateTime(intl, createdAt)].filter(Boolean).join(' · ')}
-                </AppText>
-            </ListRow>
-            {!read && (
-                <Pressable
-                    role='button'
-                    aria-label={intl.formatMessage({id: 'notifications.mark_read', defaultMessage: 'Mark as read'})}
-                    onPress={onMarkRead}
-                    style={({pressed}) => [styles.readButton, pressed && styles.pressed]}
-                    testID='notifications.mark_read.button'
-                >
-                    <View style={styles.unreadDot}/>
-                </Pressable>
+        <ListRow
+            title={headline}
+            subtitle={documentTitle ?? displayId}
+            leading={<NotificationIcon event={event}/>}
+            button={!read && <MarkReadButton onPress={onMarkRead}/>}
+            onPress={onOpen}
+            testID='notifications.row'
+        >
+            {stageName !== null && (
+                <Tag
+                    label={stageName}
+                    tone='info'
+                />
             )}
-        </View>
+            <AppText
+                size='caption'
+                color='secondaryText'
+            >
+                {[actorName, formatDateTime(intl, createdAt)].filter(Boolean).join(' · ')}
+            </AppText>
+        </ListRow>
     );
 }
