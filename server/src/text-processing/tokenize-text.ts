@@ -25,7 +25,7 @@ const MIN_STEMMED_WORD_LENGTH = 3;
 const MAX_CACHED_WORD_COUNT = 100_000;
 
 /** A run of digits, or a run of letters with its inner apostrophes and soft hyphens. Unicode classes ʼ as a letter. */
-const RUN_PATTERN = /(\d+)|(?!ʼ)\p{L}[\p{L}\p{M}]*(?:['’‘`\u00ad][\p{L}\p{M}]+)*/gu;
+const RUN_PATTERN = /\d+|(?!ʼ)\p{L}[\p{L}\p{M}]*(?:['’‘`\u00ad][\p{L}\p{M}]+)*/gu;
 
 const wordFormsCache = new Map<string, WordForms>();
 
@@ -39,12 +39,9 @@ function stemWord(word: string, run: string): string {
 }
 
 function computeWordForms(run: string): WordForms {
-  const word = normalizeText(run)
-    .replace(/\P{L}/gu, '')
-    .replace(/[їï]/g, 'i')
-    .replaceAll('ґ', 'г')
-    .slice(0, MAX_WORD_LENGTH)
-    .toWellFormed();
+  // A few compatibility characters are letters only before normalization.
+  const letters = normalizeText(run).replace(/\P{L}/gu, '') || run;
+  const word = letters.replace(/[їï]/g, 'i').replaceAll('ґ', 'г').slice(0, MAX_WORD_LENGTH).toWellFormed();
   return { word, term: stemWord(word, run) };
 }
 
@@ -80,15 +77,17 @@ function getDigitRunForms(run: string, text: string, { start }: TextRange): Word
 }
 
 /** Splits `text` into runs of letters and runs of digits. All other characters only separate tokens. */
+export function findTokenRanges(text: string): TextRange[] {
+  return Array.from(text.matchAll(RUN_PATTERN), (match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+}
+
 export function tokenizeText(text: string): Token[] {
-  const tokens: Token[] = [];
-  for (const match of text.matchAll(RUN_PATTERN)) {
-    const run = match[0];
-    const range = { start: match.index, end: match.index + run.length };
-    const { word, term } = match[1] ? getDigitRunForms(run, text, range) : getLetterRunForms(run, text, range);
-    if (word) {
-      tokens.push({ start: range.start, end: range.end, word, term });
-    }
-  }
-  return tokens;
+  return findTokenRanges(text).map((range) => {
+    const run = text.slice(range.start, range.end);
+    const { word, term } = /^\d/.test(run) ? getDigitRunForms(run, text, range) : getLetterRunForms(run, text, range);
+    return { start: range.start, end: range.end, word, term };
+  });
 }

@@ -31,7 +31,10 @@ const SQL = `
     (ARRAY[status]),
     department_ids
   ) WITH (gin_pending_list_limit = 512);
-  CREATE INDEX ON search_entries (created_at) INCLUDE (sequence_number);
+  CREATE INDEX search_entries_by_week ON search_entries (
+    date_trunc('week', created_at AT TIME ZONE 'UTC'),
+    sequence_number
+  );
 
   CREATE FUNCTION copy_search_filter_columns() RETURNS trigger LANGUAGE plpgsql AS '
   BEGIN

@@ -10,6 +10,7 @@ export interface MatchingPage {
   /** Null for a page of the main file. */
   attachmentName: string | null;
   text: string;
+  termSequence: string;
 }
 
 /** Returns, for each document, the first of the pages that match the most clauses. */
@@ -21,10 +22,10 @@ export async function findBestPages(documentIds: string[], clauses: QueryClause[
   const clauseScores = clauses.map((clause) => `${buildSequenceCondition('terms', clause, parameters)}::integer`);
   const sql = `
     SELECT results.id AS "documentId", best_page.file_id AS "fileId", best_page.page_number AS "pageNumber",
-      best_page.attachment_name AS "attachmentName",
+      best_page.attachment_name AS "attachmentName", best_page.terms AS "termSequence",
       (SELECT text FROM file_pages WHERE file_id = best_page.file_id AND page_number = best_page.page_number)
     FROM unnest(${parameters.bindValue(documentIds)}::uuid[]) AS results (id), LATERAL (
-      SELECT file_id, page_number, CASE WHEN kind = 'attachment' THEN file_name END AS attachment_name
+      SELECT file_id, page_number, terms, CASE WHEN kind = 'attachment' THEN file_name END AS attachment_name
       FROM search_pages JOIN document_files ON document_files.id = file_id
       WHERE search_pages.document_id = results.id
       ORDER BY ${clauseScores.join(' + ')} DESC, attachment_name NULLS FIRST, page_number LIMIT 1

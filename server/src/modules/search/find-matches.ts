@@ -5,6 +5,7 @@ import type { Transaction } from 'sequelize';
 import { queryRows } from '../../database/connection.ts';
 import type { EntryCondition } from './clause-conditions.ts';
 import { buildEntryQuery, joinConditions } from './entry-query.ts';
+import { getSequenceRange, type SequenceRange } from './get-sequence-range.ts';
 import {
   buildFilterConditions,
   buildQueryConditions,
@@ -20,35 +21,16 @@ const LARGE_BLOCK_SIZE = 16_384;
 
 const FIRST_RANGE_SIZE = 1024;
 
+/** Sorting several pages of matches costs less than another statement. */
+const RANGE_SIZE_FACTOR = 5;
+
 /** The sort key of a result. */
-export interface ResultPosition {
+interface ResultPosition {
   group: RankGroup;
   sequenceNumber: number;
 }
 
 export type Match = ResultPosition & { documentId: string };
-
-/** Both ends are inclusive. */
-interface SequenceRange {
-  minimum: number;
-  maximum: number;
-}
-
-/** Returns a range that contains every entry created in the search's date range. */
-async function getSequenceRange({ criteria: { from, to } }: Search, transaction: Transaction): Promise<SequenceRange> {
-  // The margin of two days covers the difference between any two time zones.
-  const dateRangeSql = `
-    SELECT coalesce(min(sequence_number), 1) AS minimum, coalesce(max(sequence_number), 0) AS maximum
-    FROM search_entries WHERE created_at BETWEEN $from::date - 2 AND $to::date + 3`;
-  const [range] = await queryRows<SequenceRange>(
-    from || to
-      ? dateRangeSql
-      : 'SELECT 1 AS minimum, last_value::integer AS maximum FROM search_entries_sequence_number_seq',
-    { from: from ?? '-infinity', to: to ?? 'infinity' },
-    transaction,
-  );
-  return range as SequenceRange;
-}
 
 function buildRangeConditions({ minimum, maximum }: SequenceRange, parameters: SqlParameters): EntryCondition[] {
   const blockSize = maximum - minimum < LARGE_BLOCK_SIZE ? SMALL_BLOCK_SIZE : LARGE_BLOCK_SIZE;
@@ -102,7 +84,7 @@ async function findGroupMatches(search: Search, request: MatchRequest, transacti
     // The density of matches so far predicts the size that fills the page. The searched part at least doubles.
     const searchedSize = range.maximum - minimum + 1;
     const predictedSize = Math.ceil(searchedSize / (matches.length + 1)) * (limit - matches.length);
-    rangeSize = Math.max(searchedSize, 2 * predictedSize);
+    rangeSize = Math.max(searchedSize, RANGE_SIZE_FACTOR * predictedSize);
     maximum = minimum - 1;
   }
   return matches;
@@ -114,7 +96,7 @@ export async function findMatches(
   { after, limit }: { after: ResultPosition | undefined; limit: number },
   transaction: Transaction,
 ): Promise<Match[]> {
-  const { minimum, maximum } = await getSequenceRange(search, transaction);
+  const { minimum, maximum } = await getSequenceRange(search.criteria, transaction);
   const firstGroup = search.criteria.query ? (after?.group ?? 'identifier') : 'document';
   const matches: Match[] = [];
 

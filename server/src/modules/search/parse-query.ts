@@ -48,7 +48,7 @@ export function parseQuery(query: string): QueryClause[] {
   }));
 
   const groups = groupTokens(query, [...values, ...quotedRanges]);
-  return groups.map((group) => {
+  const clauses = groups.map((group) => {
     const mayBeUnfinished = group === groups.at(-1) && !quotedRanges.some((range) => containsRange(range, group));
     return {
       terms: group.tokens.map((token) => token.term),
@@ -56,4 +56,6 @@ export function parseQuery(query: string): QueryClause[] {
       prefixWords: mayBeUnfinished ? group.tokens.map((token) => token.word) : undefined,
     };
   });
+  // A repeated word would add work without changing the results.
+  return [...new Map(clauses.map((clause) => [JSON.stringify(clause), clause])).values()];
 }

@@ -3,8 +3,9 @@ import type { InferAttributes } from 'sequelize';
 import type { DocumentType } from '../../models/document-type.ts';
 import type { Document } from '../../models/document.ts';
 import { serializeDocument } from '../documents/serialize-document.ts';
+import { buildExcerpt, mergeRanges } from './build-excerpt.ts';
 import type { MatchingPage } from './find-best-pages.ts';
-import { buildExcerpt, countClauses, findOccurrences, mergeRanges } from './highlight-text.ts';
+import { countClauses, findFieldOccurrences, findPageOccurrences } from './find-occurrences.ts';
 import type { QueryClause } from './parse-query.ts';
 import type { SearchResult } from './schemas.ts';
 
@@ -17,9 +18,10 @@ interface MatchedDocument {
   page: MatchingPage | undefined;
 }
 
-function buildPageSnippet({ text, fileId, pageNumber, attachmentName }: MatchingPage, clauses: QueryClause[]): Snippet {
+function buildPageSnippet(page: MatchingPage, clauses: QueryClause[]): Snippet {
+  const { text, fileId, pageNumber, attachmentName } = page;
   return {
-    ...buildExcerpt(text, findOccurrences(text, clauses, 'page')),
+    ...buildExcerpt(text, findPageOccurrences(page, clauses)),
     page: { fileId, pageNumber, attachmentName },
   };
 }
@@ -32,7 +34,7 @@ function buildFieldSnippet({ document, documentType }: MatchedDocument, clauses:
     ...documentType.fields.map(({ key, label }) => ({ text: String(document.metadata[key] ?? ''), label })),
   ];
   const { text, label, occurrences } = fields
-    .map((field) => ({ ...field, occurrences: findOccurrences(field.text, clauses, 'field') }))
+    .map((field) => ({ ...field, occurrences: findFieldOccurrences(field.text, clauses) }))
     .reduce((best, field) => (countClauses(field.occurrences) > countClauses(best.occurrences) ? field : best));
 
   return label === undefined
@@ -43,7 +45,7 @@ function buildFieldSnippet({ document, documentType }: MatchedDocument, clauses:
 export function serializeSearchResult(match: MatchedDocument, clauses: QueryClause[]): SearchResult {
   return {
     ...serializeDocument(match.document, match.documentType),
-    titleHighlights: mergeRanges(findOccurrences(match.document.title, clauses, 'field')),
+    titleHighlights: mergeRanges(findFieldOccurrences(match.document.title, clauses)),
     snippet: match.page ? buildPageSnippet(match.page, clauses) : buildFieldSnippet(match, clauses),
   };
 }

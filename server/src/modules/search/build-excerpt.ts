@@ -1,46 +1,8 @@
-import { findValues } from '../../text-processing/find-values.ts';
-import { tokenizeText, type TextRange, type Token } from '../../text-processing/tokenize-text.ts';
-import type { QueryClause } from './parse-query.ts';
+import type { TextRange } from '../../text-processing/tokenize-text.ts';
+import { countClauses, type ClauseOccurrence } from './find-occurrences.ts';
 
-const SNIPPET_LENGTH = 160;
+const SNIPPET_LENGTH = 110;
 const LEADING_CONTEXT_LENGTH = 30;
-
-export type ClauseOccurrence = TextRange & { clause: QueryClause };
-
-function matchesPrefix(tokens: Token[], firstIndex: number, prefixWords: string[]): boolean {
-  return prefixWords.every((prefixWord, offset) => {
-    const word = tokens[firstIndex + offset]?.word;
-    return offset === prefixWords.length - 1 ? word?.startsWith(prefixWord) : word === prefixWord;
-  });
-}
-
-/** Returns the ranges of `text` that match a clause, ordered by start. Prefixes match in fields only. */
-export function findOccurrences(text: string, clauses: QueryClause[], source: 'field' | 'page'): ClauseOccurrence[] {
-  const tokens = tokenizeText(text);
-  const values = clauses.some((clause) => clause.valueTerm) ? findValues(text) : [];
-  const occurrences: ClauseOccurrence[] = [];
-
-  for (const clause of clauses) {
-    const { terms, valueTerm, prefixWords } = clause;
-    tokens.forEach(({ start }, index) => {
-      const lastToken = tokens[index + terms.length - 1];
-      const isMatch =
-        terms.every((term, offset) => tokens[index + offset]?.term === term) ||
-        (source === 'field' && prefixWords && matchesPrefix(tokens, index, prefixWords));
-      if (isMatch && lastToken) {
-        occurrences.push({ start, end: lastToken.end, clause });
-      }
-    });
-    for (const { start, end } of values.filter((value) => value.term === valueTerm)) {
-      occurrences.push({ start, end, clause });
-    }
-  }
-  return occurrences.sort((left, right) => left.start - right.start);
-}
-
-export function countClauses(occurrences: ClauseOccurrence[]): number {
-  return new Set(occurrences.map((occurrence) => occurrence.clause)).size;
-}
 
 /** Merges the overlapping ones of `ranges`, which are ordered by start. */
 export function mergeRanges(ranges: TextRange[]): TextRange[] {
