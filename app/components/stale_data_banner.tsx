@@ -1,3 +1,4 @@
+import {useEffect, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
@@ -14,10 +15,36 @@ type Props = {
     onRetry: () => void;
 };
 
+/** A faster response replaces the stored data without a banner that would shift the content. */
+const SLOW_REFRESH_MS = 1_500;
+
 const useStyles = createStylesHook((theme) => ({
     banner: {flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, backgroundColor: theme.panel},
-    text: {flex: 1},
+    text: {flex: 1, paddingVertical: 8},
 }));
+
+/** Says that stored data is shown while a slow request is running. */
+export function SlowRefreshBanner() {
+    const intl = useIntl();
+    const styles = useStyles();
+    const [isSlow, setIsSlow] = useState(false);
+
+    useEffect(() => {
+        const timer = setTimeout(() => setIsSlow(true), SLOW_REFRESH_MS);
+        return () => clearTimeout(timer);
+    }, []);
+
+    return isSlow && (
+        <View style={styles.banner}>
+            <AppText
+                size='small'
+                style={styles.text}
+            >
+                {intl.formatMessage({id: 'stale_data.refreshing', defaultMessage: 'Refreshing… Showing saved data.'})}
+            </AppText>
+        </View>
+    );
+}
 
 /** Reports a failed refresh of data that is still shown. Offline, the connection banner says that instead. */
 export function StaleDataBanner({onRetry}: Props) {

@@ -16,5 +16,5 @@ export function useDocument(documentId: string) {
     if (wasHidden || error?.code === FORBIDDEN_ERROR.code) {
         return {data: undefined, error: FORBIDDEN_ERROR, isFetching, refetch};
     }
-    return {data: currentData ?? storedDocument, error, isFetching, refetch};
+    return {data: currentData ?? storedDocument, isStored: currentData === undefined, error, isFetching, refetch};
 }

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 
 import {documentTypesApi} from '@client/rest/document_types';
+import {filtersApi} from '@client/rest/filters';
 import {foldersApi} from '@client/rest/folders';
 import {selectIsOnline} from '@selectors/device';
 
@@ -14,6 +15,7 @@ export function useOfflinePrefetch() {
     useEffect(() => {
         if (isOnline) {
             dispatch(documentTypesApi.util.prefetch('getDocumentTypes', undefined, {force: true}));
+            dispatch(filtersApi.util.prefetch('getFilters', undefined, {force: true}));
             dispatch(foldersApi.util.prefetch('getFolders', undefined, {force: true}));
         }
     }, [dispatch, isOnline]);

@@ -6,7 +6,7 @@ import type {OfflineResponses} from '@store/offline';
 export function useOfflineQuery<Name extends keyof OfflineResponses, Query extends {data?: OfflineResponses[Name]}>(
     name: Name,
     query: Query,
-): Omit<Query, 'data'> & {data: OfflineResponses[Name]} {
+): Omit<Query, 'data'> & {data: OfflineResponses[Name]; isStored: boolean} {
     const storedData = useAppSelector((state) => state.offline[name]);
-    return {...query, data: query.data ?? storedData};
+    return {...query, data: query.data ?? storedData, isStored: query.data === undefined};
 }

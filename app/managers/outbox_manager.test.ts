@@ -101,6 +101,15 @@ describe('outbox retries', () => {
         expect(server.getRequests(APPROVE_ROUTE)).toMatchObject([expected, expected]);
     });
 
+    it.each([[413, 'failed'], [502, 'pending']])('should treat a %i from a proxy as %s', async (status, state) => {
+        const {services, enqueueItems, getStates} = await createOutbox();
+        services.uploadMultipart = async () => ({status, bodyText: '<html></html>'});
+
+        await enqueueItems(await createScanItem(services));
+
+        expect(getStates()).toEqual([state]);
+    });
+
     it.each([[15_000, undefined], [25_000, 'request_timeout']])(
         'should give an upload with progress every %i ms the error %s',
         async (intervalMs, expectedCode) => {

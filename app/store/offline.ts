@@ -1,6 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 
 import {documentTypesApi} from '@client/rest/document_types';
+import {filtersApi} from '@client/rest/filters';
 import {foldersApi} from '@client/rest/folders';
 import {tasksApi} from '@client/rest/tasks';
 import {MAX_STORED_RESPONSE_BYTES} from '@constants/cache_limits';
@@ -10,12 +11,13 @@ import {documentHidden} from './document_cache';
 import {sessionEnded} from './session';
 
 import type {Page} from '@client/rest/api';
-import type {DocumentType, Folder, InboxTask} from '@typings/api';
+import type {DocumentType, Folder, InboxTask, SavedFilter} from '@typings/api';
 
 export type OfflineResponses = {
     inbox?: InboxTask[];
     documentTypes?: Page<DocumentType>;
     folders?: Page<Folder>;
+    filters?: Page<SavedFilter>;
 };
 
 const initialState: OfflineResponses = {};
@@ -42,6 +44,9 @@ export const offlineSlice = createSlice({
         });
         builder.addMatcher(foldersApi.endpoints.getFolders.matchFulfilled, (state, {payload}) => {
             state.folders = limitPage(payload);
+        });
+        builder.addMatcher(filtersApi.endpoints.getFilters.matchFulfilled, (state, {payload}) => {
+            state.filters = limitPage(payload);
         });
     },
 });

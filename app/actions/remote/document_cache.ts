@@ -4,6 +4,7 @@ import {tasksApi} from '@client/rest/tasks';
 import {MAX_PAGE_SIZE} from '@contract/limits';
 import {selectCacheEntries, selectCacheEntry, selectTasksToPrefetch} from '@selectors/document_cache';
 import {isTransientError} from '@utils/errors';
+import {hasPageImages} from '@utils/files';
 
 import type {AppThunk} from '@store/create_store';
 import type {DocumentRevision} from '@typings/api';
@@ -19,7 +20,9 @@ function evictUnneededDocuments(): AppThunk {
 }
 
 function isOutdated({document}: CachedDocument, revision: DocumentRevision) {
-    return document.version !== revision.version || document.commentCount !== revision.commentCount;
+    // A file without page images is read through its text, whose extraction does not change the version.
+    const lacksText = document.files.some((file) => !hasPageImages(file) && file.textExtractionStatus === 'pending');
+    return lacksText || document.version !== revision.version || document.commentCount !== revision.commentCount;
 }
 
 /** Removes the cached documents that the user can no longer read, and returns the ids of those to fetch again. */
