@@ -34,9 +34,13 @@ export function drawSamplePage(pageIndex: number) {
     context.fillRect(0, 0, 1160, 1640);
 
     context.fillStyle = '#1b1b1b';
-    SAMPLE_PAGES[pageIndex % SAMPLE_PAGES.length]?.forEach((line, lineIndex) => {
+    const sampleIndex = pageIndex % SAMPLE_PAGES.length;
+
+    // Automatic capture cannot tell nearly empty pages with the same layout apart.
+    const textTop = 180 + 200 * sampleIndex;
+    SAMPLE_PAGES[sampleIndex]?.forEach((line, lineIndex) => {
         context.font = lineIndex === 0 ? 'bold 40px sans-serif' : '28px sans-serif';
-        context.fillText(line, 90, 180 + lineIndex * 70, 980);
+        context.fillText(line, 90, textTop + lineIndex * 70, 980);
     });
     return canvas.toDataURL('image/jpeg', 0.9);
 }

@@ -9,7 +9,7 @@ import {formatFieldInput} from '@utils/field_input';
 
 import type {DocumentFormValues} from './components/document_form';
 import type {DocumentType} from '@typings/api';
-import type {NewDocumentContent, OutboxItemOfKind} from '@typings/outbox';
+import type {NewDocumentContent, OutboxItemOfKind, ScanPage} from '@typings/outbox';
 
 export type ScanDraft = NewDocumentContent & {formValues: DocumentFormValues};
 

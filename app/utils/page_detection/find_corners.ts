@@ -13,6 +13,9 @@ export type Corner = Point & {
     /** How strongly one of the two edges continues beyond the corner, from 0 to 1. */
     overshoot: number;
 
+    /** Whether both edges continue beyond the corner. */
+    isCrossing: boolean;
+
     /** Covers both sides from their origins to the corner, so the four scores of an outline cover all of it. */
     score: number;
 };
@@ -25,6 +28,14 @@ const NEUTRAL_COVERAGE = 0.45;
 const OVERSHOOT_START_PIXELS = 3;
 const OVERSHOOT_END_PIXELS = 15;
 const OVERSHOOT_COST = 12;
+const MIN_CROSSING_OVERSHOOT = 0.5;
+
+/** Returns the coverage beyond `position`, in the direction away from the side's origin. */
+function measureOvershoot(side: Side, position: number) {
+    'worklet';
+    const sign = Math.sign(position);
+    return getCoverage(side, position + sign * OVERSHOOT_START_PIXELS, position + sign * OVERSHOOT_END_PIXELS);
+}
 
 function scoreSegment(side: Side, position: number) {
     'worklet';
@@ -51,12 +62,12 @@ function intersectSides(side: Side, nextSide: Side, nextSideIndex: number, size:
     if (Math.max(-x, -y, x - size.width, y - size.height) > MAX_OUTSIDE_PIXELS) {
         return undefined;
     }
-    const overshoot = Math.max(
-        getCoverage(side, endPosition + OVERSHOOT_START_PIXELS, endPosition + OVERSHOOT_END_PIXELS),
-        getCoverage(nextSide, startPosition - OVERSHOOT_START_PIXELS, startPosition - OVERSHOOT_END_PIXELS),
-    );
+    const endOvershoot = measureOvershoot(side, endPosition);
+    const startOvershoot = measureOvershoot(nextSide, startPosition);
+    const overshoot = Math.max(endOvershoot, startOvershoot);
+    const isCrossing = Math.min(endOvershoot, startOvershoot) > MIN_CROSSING_OVERSHOOT;
     const score = scoreSegment(side, endPosition) + scoreSegment(nextSide, startPosition) - OVERSHOOT_COST * overshoot;
-    return {x, y, nextSideIndex, endPosition, startPosition, overshoot, score};
+    return {x, y, nextSideIndex, endPosition, startPosition, overshoot, isCrossing, score};
 }
 
 /** Returns, for each side, the corners in which it can end. */

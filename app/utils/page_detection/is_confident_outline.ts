@@ -37,8 +37,8 @@ export function isConfidentOutline(outline: Outline, sides: Side[]) {
     ));
     const meanCoverage = segments.reduce((sum, {side, start, end}) => sum + getSideCoverage(side, start, end), 0) / 4;
 
-    // The lines of a tiled or checked surface continue beyond most corners.
-    const isGridCell = outline.filter((corner) => corner.overshoot > MAX_OVERSHOOT).length > 2;
+    // The lines of a tiled or checked surface cross at the corners.
+    const isGridCell = outline.filter((corner) => corner.isCrossing).length > 1;
     return meanCoverage >= MIN_MEAN_COVERAGE && !isGridCell &&
         segments.every(({side, start, end}) => isPaperEdge(side, start, end));
 }

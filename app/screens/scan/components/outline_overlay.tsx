@@ -12,7 +12,6 @@ type Props = {
 
     /** The image's rectangle in the parent view. */
     bounds: Size & {left: number; top: number};
-    color?: 'link' | 'success';
     testID?: string;
 };
 
@@ -21,7 +20,7 @@ const styles = StyleSheet.create({
 });
 
 /** Draws the outline and darkens what the crop removes. The mask is dark in both themes. */
-export function OutlineOverlay({corners, bounds, color = 'link', testID}: Props) {
+export function OutlineOverlay({corners, bounds, testID}: Props) {
     const {width, height} = bounds;
     const outlinePath = `M${corners.map(({x, y}) => `${Math.round(x * width)} ${Math.round(y * height)}`).join('L')}Z`;
 
@@ -44,7 +43,7 @@ export function OutlineOverlay({corners, bounds, color = 'link', testID}: Props)
                 <Path
                     d={outlinePath}
                     fill='none'
-                    stroke={THEMES.dark[color]}
+                    stroke={THEMES.dark.link}
                     strokeWidth={Math.min(3, width / 60)}
                     strokeLinejoin='round'
                 />

@@ -41,7 +41,7 @@ const hintMessages = defineMessages({
     searching: {id: 'scan.hint.searching', defaultMessage: 'Fit the whole page in the frame.'},
     manual: {id: 'scan.hint.manual', defaultMessage: 'Page found. Tap the shutter.'},
     waiting: {id: 'scan.hint.waiting', defaultMessage: 'Hold still…'},
-    captured: {id: 'scan.hint.captured', defaultMessage: 'Captured. Show the next page or tap the shutter.'},
+    captured: {id: 'scan.hint.captured', defaultMessage: 'Looks like a page you already have. Show the next one or tap the shutter.'},
     full: {id: 'scan.hint.full', defaultMessage: 'This scan has reached {maxPageCount} pages.'},
 });
 
@@ -88,7 +88,6 @@ export function CameraStep({pages, retakenPageIndex, isPaused, onCapture, onChoo
                     <OutlineOverlay
                         corners={trackedPage.corners}
                         bounds={fitRectangle(trackedPage.imageSize, previewSize)}
-                        color={status === 'captured' ? 'success' : 'link'}
                         testID='scan.outline'
                     />
                 )}
