@@ -99,7 +99,8 @@ export const documentFileRoutes = [
     async handle({ user, params, context, response }) {
       const { file, auditFields } = await getReadableFile(user, params.id, params.fileId);
       const preview = await getFilePreview(context.storage, file);
-      await recordAuditEvent(user, { category: 'view', action: 'previewed', ...auditFields });
+      // The app stores a preview before the user opens it, and then shows it without a request.
+      await recordAuditEvent(user, { category: 'download', action: 'prefetched', ...auditFields });
       await sendStoredContent(response, context.storage, preview);
     },
   }),

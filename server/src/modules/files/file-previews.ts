@@ -40,8 +40,8 @@ async function storeImagePreview(storage: FileStorage, file: DocumentFile, previ
   const result = await withLocalCopy(storage, file.storageKey, (filePath) =>
     runFileTask(taskName, { filePath, mimeType: file.mimeType }),
   );
-  await storeDerivedFile(storage, file, getRenderedContent(result), (derivedStorageKey) =>
-    DocumentFile.update({ derivedStorageKey }, { where: { id: file.id, derivedStorageKey: null } }),
+  await storeDerivedFile(storage, file, getRenderedContent(result), (attributes) =>
+    DocumentFile.update(attributes, { where: { id: file.id, derivedStorageKey: null } }),
   );
 }
 

@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import type { Size } from '../readers/file-reader.ts';
+
 export interface TextLayer {
   pageNumber: number;
   /** A one-page PDF with the invisible text of the upright image. */
@@ -10,28 +12,70 @@ export interface TextLayer {
   relativeWidth: number;
 }
 
-/** Returns the PDF with each layer rotated back around the page centre, so that its words lie on the printed ones. */
-export async function addTextLayers({
-  filePath,
-  layers,
-}: {
+interface TextLayerInput {
   filePath: string;
   layers: TextLayer[];
-}): Promise<Uint8Array> {
+}
+
+/** A page shrinks to keep its corners when it is straightened. Past this skew it would shrink too much. */
+const MAX_STRAIGHTENED_SKEW_DEGREES = 10;
+
+function getSineAndCosine(angleDegrees: number) {
+  return { sine: Math.sin((angleDegrees * Math.PI) / 180), cosine: Math.cos((angleDegrees * Math.PI) / 180) };
+}
+
+/** Returns the clockwise rotation that straightens a page, and the scale at which all of it then fits. */
+function getStraightening({ width, height }: Size, rotationDegrees: number) {
+  const skewDegrees = rotationDegrees - Math.round(rotationDegrees / 90) * 90;
+  if (Math.abs(skewDegrees) > MAX_STRAIGHTENED_SKEW_DEGREES) {
+    return { skewDegrees: 0, scale: 1 };
+  }
+  const { sine, cosine } = getSineAndCosine(Math.abs(skewDegrees));
+  return { skewDegrees, scale: 1 / (cosine + sine * Math.max(width / height, height / width)) };
+}
+
+/** pdf-lib rotates counterclockwise around the bottom-left corner. This returns that corner for centred content. */
+function getCentredOrigin(pageSize: Size, { width, height }: Size, angleDegrees: number) {
+  const { sine, cosine } = getSineAndCosine(angleDegrees);
+  return {
+    x: (pageSize.width - (width * cosine - height * sine)) / 2,
+    y: (pageSize.height - (width * sine + height * cosine)) / 2,
+  };
+}
+
+/**
+ * Returns the PDF with the words of each layer on the printed ones. It straightens the photo instead of skewing
+ * the text, because PDF viewers split and reorder skewed lines. The JPEG data stays unchanged.
+ */
+export async function addTextLayers({ filePath, layers }: TextLayerInput): Promise<Uint8Array> {
   const { degrees, PDFDocument } = await import('@cantoo/pdf-lib');
   const pdf = await PDFDocument.load(await readFile(filePath));
+  const originalPages = [...pdf.getPages()];
 
-  for (const { pageNumber, textPdf, rotationDegrees, relativeWidth } of layers) {
-    const page = pdf.getPage(pageNumber - 1);
-    const layer = await pdf.embedPage((await PDFDocument.load(textPdf)).getPage(0));
-    const { width, height } = layer.scale((page.getWidth() * relativeWidth) / layer.width);
+  for (const [pageIndex, originalPage] of originalPages.entries()) {
+    const layer = layers.find(({ pageNumber }) => pageNumber === pageIndex + 1);
+    if (!layer) {
+      continue;
+    }
+    const pageSize = originalPage.getSize();
+    const { skewDegrees, scale } = getStraightening(pageSize, layer.rotationDegrees);
+    const textPage = (await PDFDocument.load(layer.textPdf)).getPage(0);
+    const parts = [
+      { source: originalPage, relativeWidth: 1, angleDegrees: -skewDegrees },
+      { source: textPage, relativeWidth: layer.relativeWidth, angleDegrees: layer.rotationDegrees - skewDegrees },
+    ];
 
-    // drawPage rotates counterclockwise around the bottom-left corner of the layer.
-    const sine = Math.sin((rotationDegrees * Math.PI) / 180);
-    const cosine = Math.cos((rotationDegrees * Math.PI) / 180);
-    const x = (page.getWidth() - (width * cosine - height * sine)) / 2;
-    const y = (page.getHeight() - (width * sine + height * cosine)) / 2;
-    page.drawPage(layer, { x, y, width, height, rotate: degrees(rotationDegrees) });
+    const page = pdf.insertPage(pageIndex, [pageSize.width, pageSize.height]);
+    pdf.removePage(pageIndex + 1);
+    for (const { source, relativeWidth, angleDegrees } of parts) {
+      const content = await pdf.embedPage(source);
+      const size = content.scale((scale * relativeWidth * pageSize.width) / content.width);
+      page.drawPage(content, {
+        ...size,
+        ...getCentredOrigin(pageSize, size, angleDegrees),
+        rotate: degrees(angleDegrees),
+      });
+    }
   }
   return pdf.save();
 }

@@ -1,9 +1,9 @@
 import { scaleSize } from '../readers/file-reader.ts';
 import { openGrayImage, readGrayImage, type GrayImage } from './gray-image.ts';
 
-const BACKGROUND_SCALE = 1 / 4;
+const BACKGROUND_SCALE = 1 / 6;
 /** In pixels of the reduced image. The window is about 5 mm on an A4 page: wider than the stroke of a headline. */
-const FILTER_RADIUS = 5;
+const FILTER_RADIUS = 3;
 
 type ValueSelector = (left: number, right: number) => number;
 

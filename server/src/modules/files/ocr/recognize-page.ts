@@ -20,8 +20,11 @@ const MAX_LONG_SIDE_PIXELS = 8000;
 const MIN_STROKE_POINT_COUNT = 10;
 /** Tesseract follows lines with less skew than this, and a rotation blurs the image. */
 const MIN_CORRECTED_SKEW_DEGREES = 0.4;
-/** A sample with this many confidently read characters is upright. */
-const UPRIGHT_CONFIDENT_LENGTH = 25;
+/** A sample is upright when both this many and this fraction of its characters are read with confidence. */
+const UPRIGHT_CONFIDENT_LENGTH = 20;
+const UPRIGHT_CONFIDENT_FRACTION = 0.2;
+const SMALL_SAMPLE_SIZE = { width: 480, height: 110 };
+const LARGE_SAMPLE_SIZE = { width: 1400, height: 400 };
 
 function selectScale({ width, height }: Size): number {
   const areaScale = Math.sqrt(TARGET_PIXEL_COUNT / (width * height));
@@ -37,21 +40,28 @@ function listCandidateRotations(lineRotation: number): number[] {
   return [...new Set([...rotations, 0])];
 }
 
-/** Reads a few lines in each candidate rotation, which costs a fraction of reading the page in a wrong one. */
-async function rotateUpright(image: GrayImage, lineRotation: number) {
+/** Reads a sample in each rotation until one is clearly upright, and otherwise returns the most legible one. */
+async function selectRotation(image: GrayImage, rotations: number[], sampleSize: Size) {
   let best = { image, rotationDegrees: 0, confidentLength: 0 };
-  for (const rotationDegrees of listCandidateRotations(lineRotation)) {
+  for (const rotationDegrees of rotations) {
     const rotatedImage = await rotateGrayImage(image, rotationDegrees);
-    const sample = await readGrayImage(openGrayImage(rotatedImage).extract(findSampleRegion(rotatedImage)));
-    const { confidentLength } = await recognizeText(sample, 'block');
-    if (confidentLength > best.confidentLength) {
-      best = { image: rotatedImage, rotationDegrees, confidentLength };
+    const sample = await readGrayImage(openGrayImage(rotatedImage).extract(findSampleRegion(rotatedImage, sampleSize)));
+    const { text, confidentLength } = await recognizeText(sample, 'block');
+
+    const candidate = { image: rotatedImage, rotationDegrees, confidentLength };
+    if (confidentLength >= Math.max(UPRIGHT_CONFIDENT_LENGTH, UPRIGHT_CONFIDENT_FRACTION * text.length)) {
+      return { ...candidate, isConclusive: true };
     }
-    if (confidentLength >= UPRIGHT_CONFIDENT_LENGTH) {
-      break;
-    }
+    best = confidentLength > best.confidentLength ? candidate : best;
   }
-  return best;
+  return { ...best, isConclusive: false };
+}
+
+/** A few words decide for most pages, at a fraction of the cost of reading the page in a wrong rotation. */
+async function rotateUpright(image: GrayImage, lineRotation: number) {
+  const rotations = listCandidateRotations(lineRotation);
+  const selection = await selectRotation(image, rotations.slice(0, 2), SMALL_SAMPLE_SIZE);
+  return selection.isConclusive ? selection : selectRotation(image, rotations, LARGE_SAMPLE_SIZE);
 }
 
 async function recognizeImage(pageImage: GrayImage, pageNumber: number): Promise<RecognizedPage> {

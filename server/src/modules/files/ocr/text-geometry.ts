@@ -1,12 +1,12 @@
 import type { Region } from 'sharp';
 
+import type { Size } from '../readers/file-reader.ts';
 import type { Point } from '../scan/correct-perspective.ts';
 import type { GrayImage } from './gray-image.ts';
 
 const INK_THRESHOLD = 160;
 const MAX_SAMPLED_POINT_COUNT = 20_000;
 const PROFILE_BIN_PIXELS = 4;
-const SAMPLE_REGION_SIZE = { width: 700, height: 130 };
 
 /** Returns a sample of the pixels at which a dark stroke starts. Text has many; rules and dark areas have few. */
 export function findStrokePoints({ pixels, width }: GrayImage): Point[] {
@@ -67,9 +67,8 @@ function findDensestWindow(coordinates: number[], windowLength: number): number 
   return Math.max(0, densestWindow.start);
 }
 
-/** Returns a region of a few lines where the text is densest. */
-export function findSampleRegion(image: GrayImage): Region {
-  const { width, height } = SAMPLE_REGION_SIZE;
+/** Returns the region of the given size where the text is densest. */
+export function findSampleRegion(image: GrayImage, { width, height }: Size): Region {
   const points = findStrokePoints(image);
   const top = findDensestWindow(
     points.map(({ y }) => y),
