@@ -1,9 +1,4 @@
-import { availableParallelism } from 'node:os';
-
 import { z } from 'zod';
-
-/** Leaves one core free for requests. */
-const DEFAULT_OCR_CONCURRENCY = availableParallelism() > 2 ? 2 : 1;
 
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -11,7 +6,7 @@ const configSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
-  OCR_CONCURRENCY: z.coerce.number().int().min(1).max(4).default(DEFAULT_OCR_CONCURRENCY),
+  OCR_CONCURRENCY: z.coerce.number().int().min(1).max(4).default(1),
   SECRET_KEY: z.string().min(32),
   STORAGE_DIRECTORY: z.string().min(1),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
