@@ -5,7 +5,7 @@ import type {ViewerEvent} from '@typings/platform/viewer';
 declare const ReactNativeWebView: {postMessage(message: string): void};
 
 /** Bounds one message, so that a large file never blocks the app's JavaScript thread or fills its memory. */
-export const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 
 const resolversByRequestId = new Map<number, (base64: string) => void>();
 let lastRequestId = 0;

@@ -3,7 +3,10 @@ import {getDocument, GlobalWorkerOptions, PDFDataRangeTransport} from 'pdfjs-dis
 
 import {MAX_IMAGE_PIXEL_COUNT} from '@contract/limits';
 
-import {CHUNK_BYTES, readFileRange} from './app_bridge';
+import {readFileRange} from './app_bridge';
+
+/** The smallest read. pdf.js can make one for each page while it opens a file, so a large value reads all of a scan. */
+const MIN_RANGE_BYTES = 8 * 1024;
 
 function readEmbeddedFile(fileName: string) {
     const base64 = document.getElementById(fileName)?.textContent;
@@ -33,7 +36,7 @@ export function loadPdf(byteCount: number) {
 
     return getDocument({
         range: new AppRangeTransport(byteCount, null),
-        rangeChunkSize: CHUNK_BYTES,
+        rangeChunkSize: MIN_RANGE_BYTES,
         disableAutoFetch: true,
         disableStream: true,
         isEvalSupported: false,

@@ -94,26 +94,25 @@ export function SettingsRow({onPress, testID, ...contentProps}: RowProps) {
     );
 }
 
-/** The whole row is the control, because a switch alone is smaller than the minimum touch target. */
+/** The row takes the taps, because a switch is too small a touch target. Screen readers operate the switch. */
 export function SettingsSwitchRow({isOn, isDisabled, onChange, testID, ...contentProps}: SwitchRowProps) {
     const theme = useTheme();
     const styles = useStyles();
     return (
         <Pressable
-            role='switch'
-            aria-checked={isOn}
+            accessible={false}
+            tabIndex={-1}
             disabled={isDisabled}
             onPress={() => onChange(!isOn)}
             style={({pressed}) => [styles.row, pressed && styles.pressed]}
             testID={testID}
         >
             <RowContent {...contentProps}>
-                <View
-                    aria-hidden={true}
-                    style={styles.switchFrame}
-                >
+                <View style={styles.switchFrame}>
                     <Switch
+                        aria-label={contentProps.label}
                         value={isOn}
+                        onValueChange={onChange}
                         disabled={isDisabled}
                         trackColor={{true: theme.primary, false: theme.disabled}}
                         thumbColor={theme.lightLabel}

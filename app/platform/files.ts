@@ -65,10 +65,12 @@ export const files: FileService = {
         return directory.exists ? directory.list().map(({name}) => name) : [];
     },
     async shareFile(path, {fileName, mimeType}) {
-        // The copy outlives the call, because on Android the receiving app reads it after `shareAsync` resolves.
+        // The library leaves [, ], | and ^ in a path segment unescaped, and Android refuses such a URI.
         const source = getPrivateFile(path);
-        const namedCopy = new File(source.parentDirectory, 'shared', fileName);
+        const namedCopy = new File(`${source.parentDirectory.uri}/shared/${encodeURIComponent(fileName)}`);
         createParentDirectory(namedCopy);
+
+        // The copy outlives the call, because on Android the receiving app reads it after `shareAsync` resolves.
         await source.copy(namedCopy, {overwrite: true});
         await shareAsync(namedCopy.uri, {mimeType, dialogTitle: fileName});
     },

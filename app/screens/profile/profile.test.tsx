@@ -44,18 +44,18 @@ describe('ProfileScreen', () => {
     it('should send only the notification preference that changed', async () => {
         const {server} = await renderProfile();
 
-        await fireEventAsync.press(screen.getByRole('switch', {name: 'Comments'}));
+        await fireEventAsync.press(screen.getByText('Comments'));
 
         await waitFor(() => expect(server.getRequests('PATCH /me')[0].body).toEqual({notifyPrefs: {comment: false}}));
     });
 
-    it('should restore a switch that the server did not store', async () => {
-        await renderProfile({reply: new ErrorReply(500, 'internal_error')});
+    it('should restore a preference that the server did not store', async () => {
+        const {store} = await renderProfile({reply: new ErrorReply(500, 'internal_error')});
 
-        await fireEventAsync.press(screen.getByRole('switch', {name: 'Comments'}));
+        await fireEventAsync.press(screen.getByText('Comments'));
 
         await screen.findByText('Something went wrong. Try again in a moment.');
-        expect(screen.getByRole('switch', {name: 'Comments'})).toBeChecked();
+        expect(store.getState().session.user.notifyPrefs.comment).toBe(true);
     });
 
     it('should save a phone number', async () => {

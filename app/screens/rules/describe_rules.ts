@@ -20,7 +20,7 @@ const messages = defineMessages({
     otherwise: {id: 'rules.filing.otherwise', defaultMessage: 'Otherwise it goes to “{folderName}”.'},
     always: {id: 'rules.filing.always', defaultMessage: 'Every document goes to “{folderName}”.'},
     stage: {id: 'rules.stage', defaultMessage: '{name}: someone with the role “{roleName}” decides within {dueHours, plural, one {# hour} other {# hours}}.'},
-    forward: {id: 'rules.stage.forward', defaultMessage: 'It can be forwarded to {stageNames}.'},
+    forward: {id: 'rules.stage.forward', defaultMessage: 'It can also be forwarded to {stageNames}.'},
     nextStage: {id: 'rules.stage.next', defaultMessage: 'Approval sends it to {stageName}.'},
     finalStage: {id: 'rules.stage.final', defaultMessage: 'This approval is final.'},
     stageName: {id: 'rules.stage.name', defaultMessage: '“{name}”'},
@@ -60,13 +60,14 @@ export function describeWorkflow(intl: IntlShape, {stages}: AdminDocumentType, c
 
     return stages.map(({name, assigneeRole, dueHours, nextStageIndexes}, index) => {
         const nextNames = nextStageIndexes.flatMap((nextIndex) => quotedNames[nextIndex] ?? []);
-        const approvalMessage = index === stages.length - 1 ? messages.finalStage : messages.nextStage;
+        const isFinal = index === stages.length - 1;
+        const forwardOnlyNames = isFinal ? nextNames : nextNames.slice(1);
         const sentences = [
             intl.formatMessage(messages.stage, {name, dueHours, roleName: configuration.roleNamesByKey[assigneeRole]}),
-            intl.formatMessage(approvalMessage, {stageName: nextNames[0]}),
+            intl.formatMessage(isFinal ? messages.finalStage : messages.nextStage, {stageName: nextNames[0]}),
         ];
-        if (nextNames.length > 0) {
-            const stageNames = intl.formatList(nextNames, {type: 'disjunction'});
+        if (forwardOnlyNames.length > 0) {
+            const stageNames = intl.formatList(forwardOnlyNames, {type: 'disjunction'});
             sentences.push(intl.formatMessage(messages.forward, {stageNames}));
         }
         return sentences.join(' ');
