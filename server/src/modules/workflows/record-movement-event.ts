@@ -26,7 +26,7 @@ export async function recordMovementEvent(
       category: 'change',
       action: event.action,
       documentDisplayId: document.displayId,
-      details: { version: document.version },
+      details: { version: document.version, fieldKeys: event.changes.flatMap(({ field }) => field?.key ?? []) },
     },
     transaction,
   );
