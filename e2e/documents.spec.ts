@@ -29,7 +29,7 @@ async function createPolicy(server, callAsMember, title) {
 
     await callAsAdministrator('PUT', `/admin/folders/${folder.id}`, {...folder, writeRoles: ['employee']});
     await callAsMember('POST', `/documents/${documentId}/move`, {version, folderId: folder.id});
-    await callAsAdministrator('PUT', `/admin/folders/${folder.id}`, folder);
+    await callAsAdministrator('PUT', `/admin/folders/${folder.id}`, {...folder, version: folder.version + 1});
 }
 
 test('acceptance 6: a save with a stale version shows the message and reloads', async ({server, signIn}) => {

@@ -18,20 +18,29 @@ type Props = {
     isSelectable?: boolean;
     showsDueTime?: boolean;
 
+    /** Replaces the plain title. */
+    title?: ReactNode;
+    button?: ReactNode;
+
+    /** Replaces opening Document detail. */
+    onOpen?: () => void;
+
     /** Shown under the subtitle, such as a search snippet. */
     children?: ReactNode;
 };
 
-export const DocumentRow = memo(function DocumentRow({document, isSelectable = false, showsDueTime, children}: Props) {
+export const DocumentRow = memo(function DocumentRow(props: Props) {
+    const {document, isSelectable = false, showsDueTime, title = document.title, button, onOpen, children} = props;
     const intl = useIntl();
-    const rowProps = useSelectableRow(document, isSelectable);
+    const rowProps = useSelectableRow(document, isSelectable, onOpen);
 
     return (
         <ListRow
-            title={document.title}
+            title={title}
             subtitle={`${document.typeName} · ${document.displayId}`}
             leading={<IconTile icon='file-text-outline'/>}
             body={children}
+            button={button}
             {...rowProps}
             testID='document.row'
         >

@@ -1,4 +1,5 @@
 import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
 
 import {useGetFoldersQuery} from '@client/rest/folders';
 import {useOfflineQuery} from '@hooks/use_offline_query';
@@ -20,6 +21,10 @@ type Props = {
 const messages = defineMessages({
     folder: {id: 'move.folder', defaultMessage: 'Destination folder'},
     noFolders: {id: 'move.no_folders', defaultMessage: 'There is no other folder that you can add documents to.'},
+});
+
+const styles = StyleSheet.create({
+    field: {paddingVertical: 8},
 });
 
 function buildOptions(folders: Folder[], excludedFolderId: string | undefined) {
@@ -44,13 +49,15 @@ export function FolderField({value, excludedFolderId, onChange}: Props) {
                     text={intl.formatMessage(messages.noFolders)}
                 />
             ) : (
-                <SelectField
-                    label={intl.formatMessage(messages.folder)}
-                    options={options}
-                    value={value}
-                    onChange={onChange}
-                    testID='move.folder.select'
-                />
+                <View style={styles.field}>
+                    <SelectField
+                        label={intl.formatMessage(messages.folder)}
+                        options={options}
+                        value={value}
+                        onChange={onChange}
+                        testID='move.folder.select'
+                    />
+                </View>
             ))}
         </QueryView>
     );

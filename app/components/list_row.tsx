@@ -1,6 +1,6 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 
-import {GUTTER} from '@constants/theme';
+import {GUTTER, MIN_TOUCH_SIZE} from '@constants/theme';
 import {createStylesHook} from '@context/theme';
 
 import {AppText} from './app_text';
@@ -9,10 +9,13 @@ import {IconTile} from './icon_tile';
 import type {ReactNode} from 'react';
 
 type Props = {
-    title: string;
+    title: ReactNode;
     subtitle?: string;
     leading: ReactNode;
     trailing?: ReactNode;
+
+    /** An icon button at the trailing edge. It overlays the row, because a screen reader skips nested buttons. */
+    button?: ReactNode;
 
     /** A full-width block under the subtitle, such as a search snippet. */
     body?: ReactNode;
@@ -45,17 +48,19 @@ const useStyles = createStylesHook((theme) => ({
         borderBottomWidth: StyleSheet.hairlineWidth,
         borderBottomColor: theme.divider,
     },
+    contentBeforeButton: {paddingRight: MIN_TOUCH_SIZE},
+    button: {position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center', pointerEvents: 'box-none'},
     texts: {flex: 1, gap: 2},
     details: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4, marginTop: 4},
 }));
 
-export function ListRow(props: Props) {
-    const {title, subtitle, leading, trailing, body, children, isSelected, hasErrorEdge, ...pressableProps} = props;
+function PressableRow(props: Props) {
+    const {title, subtitle, leading, trailing, button, body, children, isSelected, hasErrorEdge, ...rest} = props;
     const styles = useStyles();
 
     return (
         <Pressable
-            {...pressableProps}
+            {...rest}
             role='button'
             aria-selected={isSelected}
             style={({pressed}) => [styles.row, isSelected && styles.selected, pressed && styles.pressed]}
@@ -70,7 +75,7 @@ export function ListRow(props: Props) {
                     />
                 ) : leading}
             </View>
-            <View style={styles.content}>
+            <View style={[styles.content, Boolean(button) && styles.contentBeforeButton]}>
                 <View style={styles.texts}>
                     <AppText
                         color='headerText'
@@ -93,5 +98,15 @@ export function ListRow(props: Props) {
                 {trailing}
             </View>
         </Pressable>
+    );
+}
+
+export function ListRow(props: Props) {
+    const styles = useStyles();
+    return (
+        <View>
+            <PressableRow {...props}/>
+            {props.button ? <View style={styles.button}>{props.button}</View> : null}
+        </View>
     );
 }

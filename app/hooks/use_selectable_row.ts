@@ -14,7 +14,7 @@ import type {Document} from '@typings/api';
  * Returns the `ListRow` props of a document: a long press selects it, and a tap opens it unless a selection exists.
  * A row subscribes only to its own state, so a selection change renders neither the list nor the other rows.
  */
-export function useSelectableRow(document: Document, isSelectable = true) {
+export function useSelectableRow(document: Document, isSelectable = true, onOpen?: () => void) {
     const intl = useIntl();
     const store = useAppStore();
     const navigation = useAppNavigation();
@@ -22,7 +22,7 @@ export function useSelectableRow(document: Document, isSelectable = true) {
     const isSelected = useAppSelector((state) => selectIsDocumentSelected(state, document.id));
 
     const getSelectedCount = () => selectSelectedDocuments(store.getState()).length;
-    const openDocument = () => navigation.navigate('DocumentDetail', {documentId: document.id});
+    const openDocument = onOpen ?? (() => navigation.navigate('DocumentDetail', {documentId: document.id}));
 
     function toggleSelection() {
         if (selectIsDocumentSelected(store.getState(), document.id)) {

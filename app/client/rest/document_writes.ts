@@ -3,13 +3,11 @@ import type {MetadataInput} from '@contract/field-values';
 import type {DocumentWriteResult} from '@typings/api';
 import type {NamedOutboxFile} from '@typings/outbox';
 
-export type StatusAction = 'withdraw' | 'submit' | 'archive' | 'restore';
-
 export type DocumentWrite =
     | {action: 'update'; title?: string; type?: string; metadata?: MetadataInput}
     | {action: 'move'; folderId: string}
     | {action: 'replace_file'; file: NamedOutboxFile}
-    | {action: StatusAction};
+    | {action: 'withdraw' | 'submit' | 'archive' | 'restore'};
 
 export type DocumentWriteRequest = DocumentWrite & {documentId: string; version: number};
 

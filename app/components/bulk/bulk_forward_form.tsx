@@ -1,6 +1,5 @@
-import {useState} from 'react';
+import {Fragment, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {View} from 'react-native';
 
 import {useGetForwardGroupsQuery} from '@client/rest/bulk';
 import {actionMessages} from '@i18n/action_messages';
@@ -51,10 +50,7 @@ export function BulkForwardForm({documents, isSubmitting, onSubmit}: BulkFormPro
     function renderGroup(group: ForwardGroup) {
         const {stageId, stageName, documentIds, targets} = group;
         return (
-            <View
-                key={stageId}
-                testID='bulk_sheet.forward.group'
-            >
+            <Fragment key={stageId}>
                 <AppText
                     role='heading'
                     isBold={true}
@@ -67,7 +63,7 @@ export function BulkForwardForm({documents, isSubmitting, onSubmit}: BulkFormPro
                     isValidated={isValidated}
                     onChange={(choice) => setChoicesByStageId({...choicesByStageId, [stageId]: choice})}
                 />
-            </View>
+            </Fragment>
         );
     }
 

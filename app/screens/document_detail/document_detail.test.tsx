@@ -40,9 +40,14 @@ async function deliverSecondVersion({server, store, document}) {
     await screen.findByText('Second version', {includeHiddenElements: true});
 }
 
-function waitForRequests(server, route, expectedCount = 1) {
+function enqueueTaskAction({store, document: {id: documentId, title, currentUserTask}}, decision) {
+    const payload = {...decision, documentId, taskId: currentUserTask.id, version: 1};
+    return act(() => store.dispatch(enqueueOutboxItem({kind: 'taskAction', payload, title, files: []})));
+}
+
+function waitForRequests(server, route) {
     return waitFor(() => {
-        expect(server.getRequests(route)).toHaveLength(expectedCount);
+        expect(server.getRequests(route)).toHaveLength(1);
         return server.getRequests(route);
     });
 }
@@ -135,8 +140,8 @@ describe('task actions', () => {
     });
 
     it('should reopen a refused decision with its reason', async () => {
-        await renderDetail({}, {[TASK_ROUTE]: new ErrorReply(409, 'version_conflict')});
-        await decideTask('reject', 'Missing signature');
+        const context = await renderDetail({}, {[TASK_ROUTE]: new ErrorReply(409, 'version_conflict')});
+        await enqueueTaskAction(context, {action: 'reject', reason: 'Missing signature'});
 
         await pressButton('queued_action.edit.button');
 
@@ -173,9 +178,7 @@ describe('a newer version', () => {
 
     it('should need no acknowledgement after the user\'s own supplement', async () => {
         const context = await renderDetail();
-        const {id: documentId, title, currentUserTask} = context.document;
-        const payload = {action: 'supplement', metadata: {}, documentId, taskId: currentUserTask.id, version: 1};
-        await act(() => context.store.dispatch(enqueueOutboxItem({kind: 'taskAction', payload, title, files: []})));
+        await enqueueTaskAction(context, {action: 'supplement', metadata: {}});
 
         await deliverSecondVersion(context);
 

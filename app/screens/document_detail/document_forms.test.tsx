@@ -1,5 +1,6 @@
-import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 
+import {enqueueOutboxItem} from '@actions/local/outbox';
 import {buildDocumentDetail, buildDocumentType, buildField, buildPage} from '@test/factories';
 import {ErrorReply} from '@test/fake_server';
 import {renderWithProviders} from '@test/render';
@@ -12,11 +13,11 @@ const PATCH_ROUTE = 'PATCH /documents/:id';
 const SUPPLEMENT_ROUTE = 'POST /documents/:id/tasks/:taskId/supplement';
 const DATE_FIELD = buildField('signedOn', {label: 'Signed on', dataType: 'date', editableAfterApproval: true});
 
-async function renderForm(Screen, {allowedActions = ['edit', 'edit_content'], routes, services} = {}) {
+async function renderForm(Screen, {allowedActions = ['edit', 'edit_content'], params, routes, services} = {}) {
     const document = buildDocumentDetail({allowedActions, fields: [...buildDocumentType().fields, DATE_FIELD]});
     const writeResult = {documentId: document.id, version: 2};
     const context = await renderWithProviders(Screen, {
-        params: {documentId: document.id},
+        params: {documentId: document.id, ...params},
         routes: {[DETAIL_ROUTE]: document, [PATCH_ROUTE]: writeResult, [SUPPLEMENT_ROUTE]: writeResult, ...routes},
         services,
     });
@@ -40,6 +41,16 @@ async function saveAmountWithConflict() {
     await screen.findByDisplayValue('Renamed contract');
     return server;
 }
+
+describe.each([EditDocumentScreen, SupplementTaskScreen])('%p', (Screen) => {
+    it('should offer a retry when the document fails to load', async () => {
+        const routes = {[DETAIL_ROUTE]: new ErrorReply(500, 'internal_error')};
+
+        await renderWithProviders(Screen, {params: {documentId: 'document-1'}, routes});
+
+        expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+    });
+});
 
 describe('EditDocumentScreen', () => {
     it('should send only the changed field', async () => {
@@ -125,6 +136,18 @@ describe('SupplementTaskScreen', () => {
         await renderForm(SupplementTaskScreen);
 
         expect(screen.getByTestId('supplement.submit.button')).toBeDisabled();
+    });
+
+    it('should reopen a refused supplement with its file', async () => {
+        const routes = {[SUPPLEMENT_ROUTE]: new ErrorReply(409, 'version_conflict')};
+        const {store, document} = await renderForm(SupplementTaskScreen, {routes, params: {outboxItemId: 'item-1'}});
+        const attachment = {path: 'outbox/1', mimeType: 'application/pdf', name: 'Estimate.pdf', byteCount: 10};
+        const payload = {action: 'supplement', metadata: {}, attachment, documentId: document.id, taskId: 'task-1'};
+        const item = {kind: 'taskAction', payload, files: [attachment]};
+
+        await act(() => store.dispatch(enqueueOutboxItem(item, 'item-1')));
+
+        expect(await screen.findByText('Estimate.pdf')).toBeOnTheScreen();
     });
 
     it('should upload the attachment with the changed fields', async () => {

@@ -1,14 +1,11 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {View} from 'react-native';
 
 import {pickOutboxFile} from '@actions/local/pick_file';
-import {AppText} from '@components/app_text';
 import {Button} from '@components/button';
 import {ErrorNotice} from '@components/error_notice';
-import {Icon} from '@components/icon';
+import {FileRow} from '@components/file_row';
 import {IconButton} from '@components/icon_button';
-import {createStylesHook} from '@context/theme';
 import {useAppDispatch} from '@hooks/store';
 import {useSubmit} from '@hooks/use_submit';
 
@@ -23,23 +20,8 @@ type Props = {
     onChange: (file: NamedOutboxFile | undefined) => void;
 };
 
-const useStyles = createStylesHook((theme) => ({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 8,
-        padding: 1,
-        paddingLeft: 12,
-        borderWidth: 1,
-        borderRadius: 4,
-        borderColor: theme.border,
-    },
-    name: {flex: 1},
-}));
-
 export function FileField({label, file, onChange}: Props) {
     const intl = useIntl();
-    const styles = useStyles();
     const dispatch = useAppDispatch();
     const [error, setError] = useState<AppError>();
 
@@ -66,19 +48,16 @@ export function FileField({label, file, onChange}: Props) {
         );
     }
     return (
-        <View style={styles.row}>
-            <Icon name='paperclip'/>
-            <AppText
-                numberOfLines={2}
-                style={styles.name}
-            >
-                {file.name}
-            </AppText>
-            <IconButton
-                icon='close'
-                label={intl.formatMessage({id: 'file_field.remove', defaultMessage: 'Remove the file'})}
-                onPress={() => onChange(undefined)}
-            />
-        </View>
+        <FileRow
+            fileName={file.name}
+            byteCount={file.byteCount}
+            trailing={(
+                <IconButton
+                    icon='close'
+                    label={intl.formatMessage({id: 'file_field.remove', defaultMessage: 'Remove the file'})}
+                    onPress={() => onChange(undefined)}
+                />
+            )}
+        />
     );
 }

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
 
+import {getUniqueItems} from '@client/rest/api';
 import {useGetFolderDocumentsInfiniteQuery} from '@client/rest/folders';
 import {DocumentRow} from '@components/document_row';
 import {EmptyState} from '@components/empty_state';
@@ -29,10 +30,9 @@ export function FolderContents({folderId, sort, folders, onOpenFolder, onRefresh
     const query = useGetFolderDocumentsInfiniteQuery({folderId, sort});
     const pages = query.currentData?.pages;
 
-    // A document that changed between two page requests can be in both pages, and list keys must be unique.
     const rows = useMemo(() => pages && [
         ...folders.filter(({parentId}) => parentId === folderId),
-        ...new Map(pages.flatMap(({items}) => items).map((document) => [document.id, document])).values(),
+        ...getUniqueItems(pages),
     ], [folders, folderId, pages]);
 
     function renderRow({item}: {item: Folder | Document}) {

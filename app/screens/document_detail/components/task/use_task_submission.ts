@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 
 import type {DocumentDetail} from '@typings/api';
 import type {NewOutboxItem, OutboxFile, OutboxItem, TaskDecision} from '@typings/outbox';
@@ -13,15 +13,19 @@ export function useTaskSubmission(document: DocumentDetail, version: number, enq
     const [storageError, setStorageError] = useState<AppError>();
     const {id: documentId, title, currentUserTask: task} = document;
 
-    /** Resolves with whether the action is in the outbox. */
+    // A form still receives taps while it slides away.
+    const isQueued = useRef(false);
+
+    /** Resolves with whether this call put the action in the outbox. */
     async function enqueueAction(decision: TaskDecision, files: OutboxFile[] = []) {
-        if (!task) {
+        if (!task || isQueued.current) {
             return false;
         }
         const payload = {...decision, documentId, taskId: task.id, version};
         const {error} = await enqueueItem({kind: 'taskAction', payload, title, files});
         setStorageError(error);
-        return error === undefined;
+        isQueued.current = error === undefined;
+        return isQueued.current;
     }
 
     return {enqueueAction, isTaskClosed: !task, error: task ? storageError : TASK_CLOSED_ERROR};
