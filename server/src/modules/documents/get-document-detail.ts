@@ -77,7 +77,7 @@ async function readVersionedState(user: User, document: Document, transaction: T
     fields: documentType.fields,
     fileKeys: files.map(({ id }) => id),
     files: files.map(serializeFile),
-    textExtractionStatus: files.find(({ kind }) => kind === 'main')?.textExtractionStatus ?? 'unavailable',
+    textExtractionStatus: files.find(({ kind }) => kind === 'main')?.textExtractionStatus ?? ('unavailable' as const),
     movementEvents: await getTimeline(user, document.id, transaction),
     allowedActions: omitEmptyActions(actions, documentType.fields, workflowState.forwardTargets),
   };

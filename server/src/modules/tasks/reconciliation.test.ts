@@ -5,6 +5,7 @@ import { getOpenAssigneeIds } from '../../../test/document-requests.ts';
 import { createContractInProcess, createUser } from '../../../test/factories.ts';
 import { runJobs } from '../../../test/server.ts';
 import { runTransaction } from '../../database/connection.ts';
+import { Notification } from '../../models/notification.ts';
 import { Substitution } from '../../models/substitution.ts';
 import { lockEnvironmentDocument } from '../documents/get-readable-document.ts';
 import { reassignStage } from './reassign-stage.ts';
@@ -32,6 +33,16 @@ describe('task reconciliation', () => {
     await reconcileEnvironment(environment);
 
     expect((await getOpenTask(newHolder, document)).dueAt).toEqual(new Date(1000));
+  });
+
+  it('notifies a new assignee once', async () => {
+    const { environment } = await createContractInProcess();
+    const newHolder = await createUser(environment, { roles: ['legal'] });
+
+    await reconcileEnvironment(environment);
+    await reconcileEnvironment(environment);
+
+    expect(await Notification.count({ where: { userId: newHolder.id, kind: 'task' } })).toBe(1);
   });
 
   it('cancels the task of a disabled user', async () => {
