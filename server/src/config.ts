@@ -11,6 +11,12 @@ const configSchema = z.object({
   STORAGE_DIRECTORY: z.string().min(1),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(3),
+  AI_BASE_URL: z.url({ protocol: /^https?$/ }).optional(),
+  AI_MODEL: z.string().min(1).optional(),
+  AI_API_KEY: z.string().min(1).optional(),
+  AI_CONTEXT_TOKENS: z.coerce.number().int().min(2048).default(4096),
+  // Node's fetch waits at most 300 seconds for response headers.
+  AI_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(290).default(180),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -29,7 +35,11 @@ function parseVariables<Output>(schema: z.ZodType<Output>, variables: NodeJS.Pro
 }
 
 export function parseConfig(variables: NodeJS.ProcessEnv): Config {
-  return parseVariables(configSchema, variables);
+  const config = parseVariables(configSchema, variables);
+  if (Boolean(config.AI_BASE_URL) !== Boolean(config.AI_MODEL)) {
+    throw new ConfigError('Invalid configuration:\n  AI_BASE_URL and AI_MODEL must be set together');
+  }
+  return config;
 }
 
 /** For commands that use only the database. */

@@ -3,6 +3,7 @@ import { pino } from 'pino';
 import type { Config } from '../config.ts';
 import type { Services } from '../services.ts';
 import { createDiskStorage } from './disk-storage.ts';
+import { createLanguageModel } from './language-model.ts';
 import { createSmtpMailer } from './smtp-mailer.ts';
 
 /** Database errors carry SQL text and bound values, which hold document content, so the log keeps three fields. */
@@ -13,6 +14,7 @@ function serializeError({ name, message, stack }: Error) {
 export function createServices(config: Config): Services {
   return {
     logger: pino({ level: config.LOG_LEVEL, serializers: { error: serializeError } }),
+    languageModel: createLanguageModel(config),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     storage: createDiskStorage(config.STORAGE_DIRECTORY),
   };
