@@ -37,7 +37,7 @@ export type TaskDecision =
     | {action: 'supplement'; title?: string; metadata: MetadataInput; attachment?: NamedOutboxFile; note?: string}
     | {action: 'reject'; reason: string};
 
-export type TaskActionPayload = TaskDecision & {documentId: string; taskId: string; version: number};
+type TaskActionPayload = TaskDecision & {documentId: string; taskId: string; version: number};
 
 type OutboxRequest =
     | (NewDocumentContent & {payload: NewDocumentPayload})
