@@ -1,13 +1,9 @@
+import '@test/native_modules';
+
 import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {render, screen} from '@testing-library/react-native';
 
 import {datePicker} from './date_picker';
-
-jest.mock('@react-native-community/datetimepicker', () => ({
-    __esModule: true,
-    default: () => null,
-    DateTimePickerAndroid: {open: jest.fn()},
-}));
 
 /** Opens this platform's picker. Returns the props of the native picker and the promise of the chosen date. */
 function openPicker(date) {

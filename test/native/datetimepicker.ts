@@ -1,0 +1,5 @@
+export const DateTimePickerAndroid = {open: jest.fn()};
+
+export default function DateTimePicker() {
+    return null;
+}
