@@ -1,3 +1,4 @@
+/** @public The app imports it to parse links. */
 export const APP_LINK_PREFIX = 'paraph://';
 
 export function buildDocumentLink(documentId: string): string {
