@@ -22,9 +22,6 @@ import type {OutboxItem} from '@typings/outbox';
 type Props = {
     item: OutboxItem;
     onClose: () => void;
-
-    /** Replaces the navigation to the item's form. */
-    onEdit?: () => void;
 };
 
 const messages = defineMessages({
@@ -43,7 +40,7 @@ function canEdit({state, error}: OutboxItem) {
     return state === 'failed' && error?.status !== undefined;
 }
 
-export function OutboxItemSheet({item, onClose, onEdit}: Props) {
+export function OutboxItemSheet({item, onClose}: Props) {
     const intl = useIntl();
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
@@ -63,12 +60,13 @@ export function OutboxItemSheet({item, onClose, onEdit}: Props) {
 
     function openForm() {
         onClose();
-        if (onEdit) {
-            onEdit();
-        } else if (item.kind === 'taskAction') {
-            navigation.navigate('DocumentDetail', {documentId: item.payload.documentId, outboxItemId: item.id});
-        } else {
+        if (item.kind !== 'taskAction') {
             navigation.navigate('Scan', {outboxItemId: item.id});
+        } else if (item.payload.action === 'supplement') {
+            navigation.navigate('SupplementTask', {documentId: item.payload.documentId, outboxItemId: item.id});
+        } else {
+            // A decision is edited from its document, so that the user sees the current version first.
+            navigation.navigate('DocumentDetail', {documentId: item.payload.documentId});
         }
     }
 
