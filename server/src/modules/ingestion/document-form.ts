@@ -1,4 +1,5 @@
 import { formatInTimeZone } from 'date-fns-tz';
+import type { Transaction } from 'sequelize';
 import { z } from 'zod';
 
 import { MAX_TITLE_LENGTH } from '../../contract/limits.ts';
@@ -16,8 +17,12 @@ export const documentFormSchema = z.object({
 });
 
 /** Validates the form against its type. The default title is the type name with the contract number or the date. */
-export async function resolveDocumentForm(user: User, form: z.infer<typeof documentFormSchema>) {
-  const documentType = await getDocumentType(user.environmentId, form.type);
+export async function resolveDocumentForm(
+  user: User,
+  form: z.infer<typeof documentFormSchema>,
+  transaction?: Transaction,
+) {
+  const documentType = await getDocumentType(user.environmentId, form.type, transaction);
   const metadata = validateMetadata(documentType.fields, form.metadata ?? {});
   const titleSuffix = metadata.contractNumber ?? formatInTimeZone(new Date(), user.environment.timeZone, 'dd.MM.yyyy');
   const title = form.title || `${documentType.name} ${titleSuffix}`.slice(0, MAX_TITLE_LENGTH).toWellFormed();

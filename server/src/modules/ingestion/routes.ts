@@ -3,11 +3,10 @@ import { z } from 'zod';
 import { canReadFolder } from '../../access/folder-access.ts';
 import { MAX_PAGE_BYTES, MAX_SCAN_PAGE_COUNT } from '../../contract/limits.ts';
 import { defineRoute } from '../../http/define-route.ts';
-import { findIdempotentResponse, runIdempotentTransaction } from '../../http/idempotency.ts';
 import type { User } from '../../models/user.ts';
 import type { ServerContext } from '../../services.ts';
 import { inspectUploadedFile } from '../files/inspect-uploaded-file.ts';
-import { storeFile, type NewFile } from '../files/store-file.ts';
+import { storeFileOnce, type NewFile } from '../files/store-file.ts';
 import { fileNameSchema, getUploadedFilePath, UPLOAD_MULTIPART_OPTIONS } from '../files/upload-options.ts';
 import { createDocument } from './create-document.ts';
 import { createScanFile } from './create-scan-file.ts';
@@ -23,8 +22,6 @@ const createdDocumentSchema = z
   })
   .meta({ id: 'CreatedDocument' });
 
-type CreatedDocument = z.infer<typeof createdDocumentSchema>;
-
 interface IngestionRequest {
   user: User;
   body: z.infer<typeof documentFormSchema>;
@@ -32,22 +29,19 @@ interface IngestionRequest {
   context: ServerContext;
 }
 
-async function ingestDocument(
+/** Validates the form before the file work, for a quick refusal, and again in the transaction that follows it. */
+function ingestDocument(
   { user, body, idempotencyKey, context }: IngestionRequest,
   createFile: (title: string) => Promise<NewFile>,
-): Promise<CreatedDocument> {
-  // A replay skips the file work and also the form: its type can have gained a required field since.
-  const storedResponse = idempotencyKey && (await findIdempotentResponse<CreatedDocument>(user, idempotencyKey));
-  if (storedResponse) {
-    return storedResponse.result;
-  }
-  const form = await resolveDocumentForm(user, body);
-
-  return storeFile(context.storage, await createFile(form.title), (file) =>
-    runIdempotentTransaction(user, idempotencyKey, async (transaction) => {
+): Promise<z.infer<typeof createdDocumentSchema>> {
+  return storeFileOnce(
+    { user, idempotencyKey, storage: context.storage },
+    async () => createFile((await resolveDocumentForm(user, body)).title),
+    async (file, transaction) => {
+      const form = await resolveDocumentForm(user, body, transaction);
       const { id, displayId, version, folder } = await createDocument(user, { ...form, file }, transaction);
       return { documentId: id, displayId, version, folderName: canReadFolder(user, folder) ? folder.name : null };
-    }),
+    },
   );
 }
 

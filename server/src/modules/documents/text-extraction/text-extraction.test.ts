@@ -110,6 +110,20 @@ describe('recognizeTextJob', () => {
     expect(await getPageTexts()).toEqual([TEXT]);
   });
 
+  it.each([
+    ['light text on a dark background', -0.8, 230],
+    ['a dim photo', 0.3, 10],
+  ])('reads %s', async (_description, multiplier, offset) => {
+    const { getPageTexts } = await uploadSampleFile(
+      'photo.png',
+      await sharp(TEXT_PNG).linear(multiplier, offset).toBuffer(),
+    );
+
+    await runJobs();
+
+    expect(await getPageTexts()).toEqual([TEXT]);
+  });
+
   it('reads each page of a TIFF', async () => {
     const pageImages = await Promise.all(['First delivery note', 'Second delivery note'].map(createTextImage));
     const { getPageTexts } = await uploadSampleFile('fax.tif', await createTiff(pageImages));

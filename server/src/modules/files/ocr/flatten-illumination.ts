@@ -1,5 +1,5 @@
 import { scaleSize } from '../readers/file-reader.ts';
-import { openGrayImage, readGrayImage, type GrayImage } from './gray-image.ts';
+import { resizeGrayImage, type GrayImage } from './gray-image.ts';
 
 const BACKGROUND_SCALE = 1 / 6;
 /** In pixels of the reduced image. The window is about 5 mm on an A4 page: wider than the stroke of a headline. */
@@ -29,10 +29,9 @@ function filterImage(image: GrayImage, selectValue: ValueSelector): GrayImage {
 
 /** A morphological closing removes the text and keeps the edges of shadows where they are. */
 async function estimateBackground(image: GrayImage): Promise<GrayImage> {
-  const reducedSize = scaleSize(image, BACKGROUND_SCALE);
-  const reducedImage = await readGrayImage(openGrayImage(image).resize({ ...reducedSize, fit: 'fill' }));
+  const reducedImage = await resizeGrayImage(image, scaleSize(image, BACKGROUND_SCALE));
   const background = filterImage(filterImage(reducedImage, Math.max), Math.min);
-  return readGrayImage(openGrayImage(background).resize(image.width, image.height, { fit: 'fill', kernel: 'linear' }));
+  return resizeGrayImage(background, image);
 }
 
 /** Divides each pixel by the brightness of the paper around it. Tesseract's global threshold loses text in shadow. */

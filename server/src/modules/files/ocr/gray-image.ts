@@ -16,6 +16,10 @@ export function openGrayImage({ pixels, width, height }: GrayImage): Sharp {
   return sharp(pixels, { raw: { width, height, channels: 1 } });
 }
 
+export function resizeGrayImage(image: GrayImage, { width, height }: Size): Promise<GrayImage> {
+  return readGrayImage(openGrayImage(image).resize(width, height, { fit: 'fill', kernel: 'linear' }));
+}
+
 /** Rotates clockwise around the centre, on a white canvas that grows to hold the result. */
 export async function rotateGrayImage(image: GrayImage, degrees: number): Promise<GrayImage> {
   return degrees === 0 ? image : readGrayImage(openGrayImage(image).rotate(degrees, { background: 'white' }));

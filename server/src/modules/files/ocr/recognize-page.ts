@@ -4,6 +4,7 @@ import { getPageRenderer, withFileReader } from '../readers/with-file-reader.ts'
 import type { TextLayer } from './add-text-layers.ts';
 import { flattenIllumination } from './flatten-illumination.ts';
 import { openGrayImage, readGrayImage, rotateGrayImage, type GrayImage } from './gray-image.ts';
+import { invertLightText } from './invert-light-text.ts';
 import { recognizeText } from './tesseract.ts';
 import { findLineRotation, findSampleRegion, findStrokePoints } from './text-geometry.ts';
 
@@ -65,7 +66,7 @@ async function rotateUpright(image: GrayImage, lineRotation: number) {
 }
 
 async function recognizeImage(pageImage: GrayImage, pageNumber: number): Promise<RecognizedPage> {
-  const flatImage = await flattenIllumination(pageImage);
+  const flatImage = await flattenIllumination(await invertLightText(pageImage));
   const strokePoints = findStrokePoints(flatImage);
   if (strokePoints.length < MIN_STROKE_POINT_COUNT) {
     return { text: '' };

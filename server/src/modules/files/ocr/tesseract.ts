@@ -15,7 +15,12 @@ interface Recognition {
   textPdf: Uint8Array;
 }
 
+const require = createRequire(import.meta.url);
 const LANGUAGES = ['ukr', 'eng'];
+const LANGUAGE_DATA_PATHS = [
+  require.resolve('@tesseract.js-data/ukr/4.0.0_best_int/ukr.traineddata.gz'),
+  require.resolve('@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz'),
+];
 const MIN_WORD_CONFIDENCE = 80;
 const PAGE_SEGMENTATION_MODES = { page: Tesseract.PSM.AUTO, block: Tesseract.PSM.SINGLE_BLOCK };
 
@@ -23,13 +28,10 @@ let workerPromise: Promise<Tesseract.Worker> | undefined;
 
 /** tesseract.js reads all languages from one `langPath`, and downloads them when it has none. */
 async function createWorker(): Promise<Tesseract.Worker> {
-  const require = createRequire(import.meta.url);
   const langPath = await mkdtemp(path.join(tmpdir(), 'paraph-ocr-'));
   try {
-    for (const language of LANGUAGES) {
-      const fileName = `${language}.traineddata.gz`;
-      const sourcePath = require.resolve(`@tesseract.js-data/${language}/4.0.0_best_int/${fileName}`);
-      await copyFile(sourcePath, path.join(langPath, fileName));
+    for (const dataPath of LANGUAGE_DATA_PATHS) {
+      await copyFile(dataPath, path.join(langPath, path.basename(dataPath)));
     }
     // Without an errorHandler, tesseract.js throws each failure a second time as an uncaught exception.
     const options = { langPath, cacheMethod: 'none', errorHandler: () => undefined };

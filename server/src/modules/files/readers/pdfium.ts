@@ -1,3 +1,4 @@
+/// <reference types="emscripten" />
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
