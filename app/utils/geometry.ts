@@ -31,7 +31,7 @@ export function isConvexOutline([topLeft, topRight, bottomRight, bottomLeft]: Qu
 }
 
 /** Maps fractions of an image to fractions of that image rotated clockwise. A negative count rotates back. */
-export function rotatePoint(point: Point, quarterTurnCount: number): Point {
+function rotatePoint(point: Point, quarterTurnCount: number): Point {
     return quarterTurnCount % 4 === 0 ? point : rotatePoint({x: 1 - point.y, y: point.x}, quarterTurnCount - 1);
 }
 

@@ -38,7 +38,7 @@ export type CameraService = {
     Preview: ComponentType<CameraPreviewProps>;
 };
 
-export type EncodedImage = {uri: string; width: number; height: number};
+type EncodedImage = {uri: string; width: number; height: number};
 
 export type ImageService = {
 
