@@ -20,7 +20,15 @@ type Props = {
 const useStyles = createStylesHook((theme) => ({
     touchTarget: {minHeight: MIN_TOUCH_SIZE, maxWidth: 280, justifyContent: 'center'},
     pressed: {opacity: 0.72},
-    chip: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 12, paddingVertical: 6, borderRadius: 16, backgroundColor: theme.chip},
+    chip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 4,
+        paddingHorizontal: 12,
+        paddingVertical: 6,
+        borderRadius: 16,
+        backgroundColor: theme.chip,
+    },
     active: {backgroundColor: theme.primary},
     label: {flexShrink: 1},
 }));

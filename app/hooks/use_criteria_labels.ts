@@ -40,11 +40,12 @@ export function useCriteriaLabels(criteria: SearchCriteria): Record<CriterionNam
         return names.includes(undefined) ? countText : names.join(', ') || undefined;
     }
 
+    const departmentNames = departmentIds.map((id) => departments?.find((department) => department.id === id)?.name);
     return {
         types: formatNames('types', types.map((key) => documentTypes?.find((type) => type.key === key)?.name)),
         statuses: formatNames('statuses', statuses.map((status) => intl.formatMessage(statusMessages[status]))),
         dates: formatDateRange(intl, criteria),
-        departmentIds: formatNames('departmentIds', departmentIds.map((id) => departments?.find((item) => item.id === id)?.name)),
+        departmentIds: formatNames('departmentIds', departmentNames),
         contractNumber: contractNumber ? intl.formatMessage(messages.contractNumber, {contractNumber}) : undefined,
         overdueOnly: overdueOnly ? intl.formatMessage(criterionMessages.overdueOnly) : undefined,
     };

@@ -25,8 +25,9 @@ export function useFilters() {
         if (!isWaiting) {
             return undefined;
         }
-        const delayMs = nextDueTime + DUE_TIME_MARGIN_MS - Date.now();
-        const timer = setTimeout(() => refetch(), delayMs > 0 ? Math.min(delayMs, MAX_DELAY_MS) : PAST_DUE_TIME_DELAY_MS);
+        const remainingMs = nextDueTime + DUE_TIME_MARGIN_MS - Date.now();
+        const delayMs = remainingMs > 0 ? Math.min(remainingMs, MAX_DELAY_MS) : PAST_DUE_TIME_DELAY_MS;
+        const timer = setTimeout(() => refetch(), delayMs);
         return () => clearTimeout(timer);
     }, [isWaiting, nextDueTime, refetch]);
 

@@ -9,7 +9,8 @@ const searchApi = api.injectEndpoints({
         searchDocuments: build.infiniteQuery<Page<SearchResult>, SearchCriteria, string>({
             infiniteQueryOptions: CURSOR_PAGING,
             queryFn({queryArg, pageParam: cursor}, queryApi) {
-                const query = {...queryArg, overdueOnly: queryArg.overdueOnly?.toString(), cursor, limit: SEARCH_PAGE_SIZE};
+                const overdueOnly = queryArg.overdueOnly?.toString();
+                const query = {...queryArg, overdueOnly, cursor, limit: SEARCH_PAGE_SIZE};
                 return callApi(queryApi, (http) => http.GET('/search', {params: {query}}));
             },
             providesTags: ['DocumentList'],

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
 
 import {EditFilterScreen} from '@screens/edit_filter/edit_filter';
 import {buildPage} from '@test/factories';
@@ -7,7 +7,13 @@ import {renderWithProviders} from '@test/render';
 
 import {FiltersScreen} from './filters';
 
-const FILTER = {id: 'filter', name: 'Late', criteria: {query: 'lease', overdueOnly: true}, documentCount: 3, nextDueAt: null};
+const FILTER = {
+    id: 'filter',
+    name: 'Late',
+    criteria: {query: 'lease', overdueOnly: true},
+    documentCount: 3,
+    nextDueAt: null,
+};
 
 /** Answers the first request with `firstFilters` and each later one with `laterFilters`. */
 function renderFilters(firstFilters, laterFilters = firstFilters) {
@@ -43,13 +49,15 @@ describe('EditFilterScreen', () => {
     });
 
     it('should keep the criteria of a renamed filter', async () => {
-        const {server} = await renderWithProviders(EditFilterScreen, {params: FILTER, routes: {'PATCH /filters/:id': FILTER}});
+        const routes = {'PATCH /filters/:id': FILTER};
+        const {server} = await renderWithProviders(EditFilterScreen, {params: FILTER, routes});
 
-        fireEvent.changeText(screen.getByTestId('edit_filter.name.input'), 'Late leases');
+        await fireEventAsync.changeText(screen.getByTestId('edit_filter.name.input'), 'Late leases');
         fireEvent.press(screen.getByText('Save'));
         await screen.findByText('Filter saved.');
 
-        expect(server.getRequests('PATCH /filters/:id')[0].body).toEqual({name: 'Late leases', criteria: FILTER.criteria});
+        const [request] = server.getRequests('PATCH /filters/:id');
+        expect(request.body).toEqual({name: 'Late leases', criteria: FILTER.criteria});
     });
 
     it('should show why a save failed', async () => {

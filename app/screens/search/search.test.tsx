@@ -44,7 +44,8 @@ describe('SearchScreen', () => {
         const earlierReply = new Promise((resolve) => {
             resolveEarlierRequest = resolve;
         });
-        const {server} = await renderSearch(({query}) => (query.query === 'old' ? earlierReply : buildPage([buildResult('Newer')])));
+        const repliesByQuery = {old: earlierReply, new: buildPage([buildResult('Newer')])};
+        const {server} = await renderSearch(({query}) => repliesByQuery[query.query]);
         typeQuery('old');
         await waitFor(() => expect(server.getRequests('GET /search')).toHaveLength(1));
         typeQuery('new');
@@ -64,15 +65,15 @@ describe('SearchScreen', () => {
     });
 
     it.each([
-        [TEXT_MATCH, {name: 'Viewer', params: {documentId: 'Lease', fileId: 'file', pageNumber: 7}}],
-        [buildResult('Lease'), {name: 'DocumentDetail', params: {documentId: 'Lease'}}],
-    ].map(([result, route]) => ({result, route})))('should open $route.name for its kind of match', async ({result, route}) => {
+        ['Viewer', 'text', TEXT_MATCH, {documentId: 'Lease', fileId: 'file', pageNumber: 7}],
+        ['DocumentDetail', 'title', buildResult('Lease'), {documentId: 'Lease'}],
+    ])('should open %s for a match in the %s', async (name, _source, result, params) => {
         const {onNavigate} = await renderSearch(buildPage([result]));
         typeQuery('lease');
 
         fireEvent.press(await screen.findByText('Lease'));
 
-        expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining(route));
+        expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({name, params}));
     });
 
     it('should select a result on a long press', async () => {
@@ -115,7 +116,8 @@ describe('SearchScreen', () => {
     });
 
     it('should replace the previous results when the next search fails', async () => {
-        await renderSearch(({query}) => (query.query === 'lease' ? buildPage([TEXT_MATCH]) : new ErrorReply(500, 'internal_error')));
+        const repliesByQuery = {lease: buildPage([TEXT_MATCH]), invoice: new ErrorReply(500, 'internal_error')};
+        await renderSearch(({query}) => repliesByQuery[query.query]);
         typeQuery('lease');
         await screen.findByText('Lease');
 

@@ -24,8 +24,8 @@ const MAX_WORD_LENGTH = 64;
 const MIN_STEMMED_WORD_LENGTH = 3;
 const MAX_CACHED_WORD_COUNT = 100_000;
 
-/** A run of digits, or a run of letters with its inner apostrophes and soft hyphens. Unicode classes ʼ as a letter. */
-const RUN_PATTERN = /\d+|(?!ʼ)\p{L}[\p{L}\p{M}]*(?:['’‘`\u00ad][\p{L}\p{M}]+)*/gu;
+/** A run of digits, or a run of letters with its apostrophes and line-end hyphens. Unicode classes ʼ as a letter. */
+const RUN_PATTERN = /\d+|(?!ʼ)\p{L}[\p{L}\p{M}]*(?:(?:['’‘`\u00ad]|-\n(?=\p{Ll}))[\p{L}\p{M}]+)*/gu;
 
 const wordFormsCache = new Map<string, WordForms>();
 

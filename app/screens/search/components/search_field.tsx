@@ -24,8 +24,26 @@ const useStyles = createStylesHook((theme) => ({
     field: {flexDirection: 'row', alignItems: 'center', gap: 8, marginHorizontal: GUTTER, paddingLeft: 10},
 
     // The visible field is 36 points high, and the input around it is a full touch target.
-    fill: {position: 'absolute', top: 4, right: 0, bottom: 4, left: 0, borderRadius: 8, backgroundColor: theme.chip, pointerEvents: 'none'},
-    input: {flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, padding: 0, fontSize: 16, color: theme.headerText, outlineStyle: 'solid', outlineWidth: 0},
+    fill: {
+        position: 'absolute',
+        top: 4,
+        right: 0,
+        bottom: 4,
+        left: 0,
+        borderRadius: 8,
+        backgroundColor: theme.chip,
+        pointerEvents: 'none',
+    },
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: MIN_TOUCH_SIZE,
+        padding: 0,
+        fontSize: 16,
+        color: theme.headerText,
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+    },
 }));
 
 export function SearchField({value, onChange, onSubmit}: Props) {

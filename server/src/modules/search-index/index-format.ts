@@ -45,6 +45,13 @@ export function buildPairKeys(terms: string[]): string[] {
   });
 }
 
+/** Like `buildPairKeys`, for a word and the first character of the next word, which the user may not have finished. */
+export function buildPrefixPairKeys(words: string[]): string[] {
+  return words
+    .slice(1)
+    .flatMap((word, index) => buildPairKeys([words[index] ?? '', word.charAt(0)]).map(buildPrefixKey));
+}
+
 /** Delimits every term with spaces, so that a phrase is a substring of each sequence that contains it. */
 export function buildSequence(terms: string[]): string {
   return ` ${terms.join(' ')} `;
@@ -82,6 +89,7 @@ export function analyzeFields(document: IndexedFields, timeZone: string) {
   const keys = [
     ...analyses.flatMap((analysis) => analysis.keys).map(buildFieldKey),
     ...analyses.flatMap((analysis) => analysis.words).flatMap(buildPrefixKeys),
+    ...analyses.flatMap((analysis) => buildPrefixPairKeys(analysis.words)),
     ...buildIdentifierKeys(document),
     buildFieldKey(formatInTimeZone(document.createdAt, timeZone, 'yyyy-MM-dd')),
   ];

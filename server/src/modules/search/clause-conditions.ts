@@ -1,4 +1,10 @@
-import { buildFieldKey, buildPairKeys, buildPrefixKey, buildSequence } from '../search-index/index-format.ts';
+import {
+  buildFieldKey,
+  buildPairKeys,
+  buildPrefixKey,
+  buildPrefixPairKeys,
+  buildSequence,
+} from '../search-index/index-format.ts';
 import type { QueryClause } from './parse-query.ts';
 import type { SqlParameters } from './sql-parameters.ts';
 
@@ -17,19 +23,21 @@ export function buildKeyCondition(alternativeKeys: string[], parameters: SqlPara
 }
 
 /** A matching document has at least one key of each returned list. For a clause of one term, that is sufficient. */
-function getRequiredKeyLists({ terms, valueTerm, prefixWords }: QueryClause, scope: MatchScope): string[][] {
-  const prefixKeys = prefixWords?.slice(-1).map(buildPrefixKey) ?? [];
-
-  return [terms, buildPairKeys(terms)].flatMap((keys) =>
+function getRequiredKeyLists({ terms, valueTerm, prefixWords = [] }: QueryClause, scope: MatchScope): string[][] {
+  const buildKeyLists = (keys: string[], prefixKeys: string[]) =>
     keys.map((key, index) => {
       const contentKeys = valueTerm === undefined ? [key] : [key, valueTerm];
       return [
         ...contentKeys.map(buildFieldKey),
         ...(scope === 'document' ? contentKeys : []),
-        ...(index === keys.length - 1 ? prefixKeys : []),
+        ...(index === keys.length - 1 ? prefixKeys.slice(-1) : []),
       ];
-    }),
-  );
+    });
+
+  return [
+    ...buildKeyLists(terms, prefixWords.map(buildPrefixKey)),
+    ...buildKeyLists(buildPairKeys(terms), buildPrefixPairKeys(prefixWords)),
+  ];
 }
 
 /** Confirms that the terms of the clause are adjacent, which the index does not record. */

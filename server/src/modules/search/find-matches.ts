@@ -21,6 +21,9 @@ const LARGE_BLOCK_SIZE = 16_384;
 
 const FIRST_RANGE_SIZE = 1024;
 
+/** Bounds the cost of a word that is common only in old documents. */
+const MAX_RANGE_SIZE = 8 * LARGE_BLOCK_SIZE;
+
 /** Sorting several pages of matches costs less than another statement. */
 const RANGE_SIZE_FACTOR = 5;
 
@@ -81,10 +84,10 @@ async function findGroupMatches(search: Search, request: MatchRequest, transacti
     const rangeRequest = { group, range: { minimum, maximum }, limit: limit - matches.length };
     matches.push(...(await queryRange(search, rangeRequest, transaction)));
 
-    // The density of matches so far predicts the size that fills the page. The searched part at least doubles.
+    // The density of matches so far predicts the size that fills the page.
     const searchedSize = range.maximum - minimum + 1;
     const predictedSize = Math.ceil(searchedSize / (matches.length + 1)) * (limit - matches.length);
-    rangeSize = Math.max(searchedSize, RANGE_SIZE_FACTOR * predictedSize);
+    rangeSize = Math.min(MAX_RANGE_SIZE, Math.max(searchedSize, RANGE_SIZE_FACTOR * predictedSize));
     maximum = minimum - 1;
   }
   return matches;
