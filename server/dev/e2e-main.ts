@@ -7,6 +7,11 @@ const server = await startTemporaryServer();
 if (!process.argv.includes('--empty')) {
   await seedDemoEnvironments();
 }
+if (process.argv.includes('--sso')) {
+  // oidc-provider is slow to load, so only the tests that use it import it.
+  const { startDemoSso } = await import('./sso/start-demo-sso.ts');
+  await startDemoSso(server);
+}
 process.send?.({ url: server.url, config: server.context.config });
 
 await waitForShutdownSignal();

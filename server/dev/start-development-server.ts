@@ -4,9 +4,11 @@ import { Router } from 'express';
 import { createServices } from '../src/adapters/create-services.ts';
 import { parseConfig } from '../src/config.ts';
 import { normalizeEmail } from '../src/contract/sign-in-input.ts';
+import { SSO_CALLBACK_PATH } from '../src/modules/auth/sso/configure-sso.ts';
 import { startServer } from '../src/server.ts';
 import { DEVELOPMENT_DATABASE_URL } from './database-administration.ts';
 import { createFakeMailer, type FakeMailer } from './fake-mailer.ts';
+import { reportFrameRedirect } from './sso/report-frame-redirect.ts';
 
 export const DEVELOPMENT_VARIABLES = {
   DATABASE_URL: DEVELOPMENT_DATABASE_URL,
@@ -22,6 +24,7 @@ const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 function createDevelopmentRouter(mailer: FakeMailer): Router {
   return Router()
     .use(cors({ origin: PREVIEW_ORIGIN }))
+    .get(SSO_CALLBACK_PATH, reportFrameRedirect)
     .get('/dev/mailbox', (request, response) => {
       response.json({ items: mailer.getMessages(normalizeEmail(String(request.query.to))) });
     });

@@ -11,6 +11,10 @@ export const STATUS_BY_ERROR_CODE = {
   folder_write_forbidden: 403,
   locked_by_final_approval: 403,
   locked_by_stage_approval: 403,
+  sso_account_not_found: 403,
+  sso_denied: 403,
+  sso_email_unverified: 403,
+  sso_required: 403,
   task_not_assigned: 403,
 
   environment_not_found: 404,
@@ -42,6 +46,7 @@ export const STATUS_BY_ERROR_CODE = {
   reference_not_found: 422,
   preview_unavailable: 422,
   sign_in_code_invalid: 422,
+  sso_failed: 422,
   supplement_empty: 422,
   too_many_filters: 422,
   too_many_pages: 422,
@@ -52,6 +57,7 @@ export const STATUS_BY_ERROR_CODE = {
   too_many_sign_in_codes: 429,
 
   internal_error: 500,
+  sso_provider_unavailable: 502,
   environment_inactive: 503,
 } as const;
 

@@ -12,6 +12,7 @@ import { initDocument } from './document.ts';
 import { initDocumentFile } from './document-file.ts';
 import { initDocumentType } from './document-type.ts';
 import { initEnvironment } from './environment.ts';
+import { initExchangeCode } from './exchange-code.ts';
 import { initFilePage } from './file-page.ts';
 import { initFileThumbnail } from './file-thumbnail.ts';
 import { initFolder } from './folder.ts';
@@ -23,6 +24,7 @@ import { initRole } from './role.ts';
 import { initSavedFilter } from './saved-filter.ts';
 import { initSession } from './session.ts';
 import { initSignInCode } from './sign-in-code.ts';
+import { initSsoConfiguration } from './sso-configuration.ts';
 import { initStage } from './stage.ts';
 import { initSubstitution } from './substitution.ts';
 import { initTask } from './task.ts';
@@ -38,6 +40,8 @@ const MODEL_INITIALIZERS = [
   initSubstitution,
   initSavedFilter,
   initSignInCode,
+  initSsoConfiguration,
+  initExchangeCode,
   initSession,
   initAuditEvent,
   initFolder,
