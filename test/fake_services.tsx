@@ -70,6 +70,7 @@ export function createFakeServices(server, overrides = {}) {
         pushGateway: createFakePushGateway(),
         subscribeToLinks: createFakeLinks(null),
         datePicker: {presentation: 'dialog', pickDate: async (initialDate) => initialDate},
+        copyText: async () => true,
         generateId: randomUUID,
         getDeviceLanguage: () => 'en',
         openSystemSettings: async () => undefined,

@@ -5,9 +5,12 @@ import type {IntlShape, MessageDescriptor} from 'react-intl';
 
 const messages = defineMessages({
     account_disabled: {id: 'error.account_disabled', defaultMessage: 'This account is disabled. Contact your administrator.'},
+    ai_action_unavailable: {id: 'error.ai_action_unavailable', defaultMessage: 'This action is no longer available for this document.'},
     assignee_not_eligible: {id: 'error.assignee_not_eligible', defaultMessage: 'This person cannot take this document at that stage.'},
     camera_failed: {id: 'error.camera_failed', defaultMessage: 'The camera could not take this page. Try again.'},
+    document_has_no_text: {id: 'error.document_has_no_text', defaultMessage: 'This document has no readable text.'},
     document_read_forbidden: {id: 'error.document_read_forbidden', defaultMessage: 'You do not have access to this document.'},
+    document_too_long: {id: 'error.document_too_long', defaultMessage: 'This document is too long. AI works with up to 200 pages.'},
     document_type_not_found: {id: 'error.document_type_not_found', defaultMessage: 'This document type no longer exists. Choose another one.'},
     document_write_forbidden: {id: 'error.document_write_forbidden', defaultMessage: 'You cannot change documents in this folder.'},
     environment_inactive: {id: 'error.environment_inactive', defaultMessage: 'Your organisation has no active environment. Contact your administrator.'},

@@ -3,6 +3,7 @@ import {randomUUID} from 'expo-crypto';
 import {getLocales} from 'expo-localization';
 
 import {cipher} from './cipher';
+import {copyText} from './clipboard';
 import {subscribeToConnectivity, subscribeToForeground} from './device_state';
 import {pickFile} from './file_picker';
 import {images} from './images';
@@ -18,6 +19,7 @@ export const portableServices = {
     cipher,
     images,
     pickFile,
+    copyText,
     generateId: randomUUID,
     getDeviceLanguage: () => getLocales()[0].languageCode,
     subscribeToConnectivity,

@@ -6,6 +6,7 @@ export const STATUS_BY_ERROR_CODE = {
 
   account_disabled: 403,
   administrator_required: 403,
+  ai_action_unavailable: 403,
   document_read_forbidden: 403,
   document_write_forbidden: 403,
   folder_write_forbidden: 403,
@@ -37,6 +38,8 @@ export const STATUS_BY_ERROR_CODE = {
 
   csv_invalid: 422,
   assignee_not_eligible: 422,
+  document_has_no_text: 422,
+  document_too_long: 422,
   document_type_not_found: 422,
   forward_stage_invalid: 422,
   metadata_invalid: 422,

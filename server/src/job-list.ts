@@ -1,8 +1,16 @@
 import type { Job } from './jobs/job.ts';
+import { aiRunJob } from './modules/ai/ai-run-job.ts';
 import { sendSignInCodeJob } from './modules/auth/send-sign-in-code-job.ts';
 import { extractTextJob } from './modules/documents/text-extraction/extract-text-job.ts';
 import { recognizeTextJob } from './modules/documents/text-extraction/recognize-text-job.ts';
 import { notificationJobs } from './modules/notifications/jobs.ts';
 import { reconciliationJobs } from './modules/tasks/reconciliation-jobs.ts';
 
-export const jobs: Job[] = [sendSignInCodeJob, extractTextJob, recognizeTextJob, ...notificationJobs, ...reconciliationJobs];
+export const jobs: Job[] = [
+  sendSignInCodeJob,
+  extractTextJob,
+  recognizeTextJob,
+  aiRunJob,
+  ...notificationJobs,
+  ...reconciliationJobs,
+];

@@ -1,6 +1,7 @@
 import type { Route } from './http/define-route.ts';
 import { healthRoute } from './http/health-route.ts';
 import { adminRoutes } from './modules/admin/routes.ts';
+import { aiRoutes } from './modules/ai/routes.ts';
 import { auditRoutes } from './modules/audit/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { bulkRoutes } from './modules/bulk/routes.ts';
@@ -37,6 +38,7 @@ export const routes: Route[] = [
   ...searchRoutes,
   ...filterRoutes,
   ...offlineRoutes,
+  ...aiRoutes,
   ...adminRoutes,
   ...auditRoutes,
 ];

@@ -30,6 +30,7 @@ export type Services = {
 
     /** Replaces the gateway that connects to the server. */
     pushGateway?: PushGateway;
+    copyText(text: string): Promise<boolean>;
     generateId(): string;
     getDeviceLanguage(): string | null;
     openSystemSettings(): Promise<void>;

@@ -9,6 +9,7 @@ import { Role } from '../../src/models/role.ts';
 import { User } from '../../src/models/user.ts';
 import { createWorkflowRevision } from '../../src/modules/workflows/create-workflow-revision.ts';
 import { DEMO_DOCUMENT_TYPES, DEMO_FOLDERS, DEMO_ROLES, DEMO_USERS } from './demo-organisation.ts';
+import { seedAiActions } from './seed-ai-actions.ts';
 
 export async function getFolderId(environmentId: string, name: string, transaction?: Transaction): Promise<string> {
   const folder = await Folder.findOne({ where: { environmentId, name }, rejectOnEmpty: true, transaction });
@@ -62,5 +63,6 @@ export async function seedOrganisation(host: string, transaction: Transaction): 
   );
   await seedAccounts(environment, transaction);
   await seedFiling(environment.id, transaction);
+  await seedAiActions(environment.id, transaction);
   return environment;
 }

@@ -3,6 +3,7 @@ import type { Sequelize } from 'sequelize';
 import type { Config } from '../config.ts';
 import { openDatabase } from '../database/connection.ts';
 import { initAiAction } from './ai-action.ts';
+import { initAiRun } from './ai-run.ts';
 import { initAuditEvent } from './audit-event.ts';
 import { initComment } from './comment.ts';
 import { initDepartment } from './department.ts';
@@ -61,6 +62,7 @@ const MODEL_INITIALIZERS = [
   initMessage,
   initNotification,
   initDevice,
+  initAiRun,
 ];
 
 /** Opens the connection pool and binds every model to it. */
