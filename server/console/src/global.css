@@ -13,3 +13,8 @@
 body {
   overflow-wrap: break-word;
 }
+
+/* Keeps a focused input clear of the sticky form footer. */
+form :is(input, textarea, button) {
+  scroll-margin-bottom: 88px;
+}

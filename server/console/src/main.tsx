@@ -20,7 +20,7 @@ document.documentElement.lang = language;
 createRoot(document.getElementById('root') as HTMLElement).render(
   <StrictMode>
     <MantineProvider theme={theme} cssVariablesResolver={resolveCssVariables} defaultColorScheme="auto">
-      <Notifications position="bottom-left" limit={1} containerWidth={300} />
+      <Notifications position="top-center" limit={1} containerWidth={320} />
       <QueryClientProvider client={queryClient}>
         <RouterProvider router={router} />
       </QueryClientProvider>

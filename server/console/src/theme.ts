@@ -64,11 +64,15 @@ export const theme = createTheme({
     },
   },
   components: {
-    Badge: { defaultProps: { variant: 'light', tt: 'none', fw: 600, fz: 12, radius: 'sm' } },
+    Badge: {
+      defaultProps: { variant: 'light', tt: 'none', fw: 600, fz: 12, radius: 'sm' },
+      styles: { label: { width: 'max-content', maxWidth: 240 } },
+    },
     Drawer: dialogDefaults,
     Modal: dialogDefaults,
+    Notification: { defaultProps: { withBorder: true, withCloseButton: false } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
-    MultiSelect: { defaultProps: { ...comboboxDefaults, searchable: true } },
+    MultiSelect: { defaultProps: { ...comboboxDefaults, searchable: true }, styles: { inputField: { minWidth: 24 } } },
     Select: { defaultProps: { ...comboboxDefaults, allowDeselect: false } },
     Card: { defaultProps: { withBorder: true, radius: 'md', bg: 'transparent' } },
   },
@@ -85,5 +89,7 @@ export const resolveCssVariables: CSSVariablesResolver = ({ colors }) => ({
   dark: {
     '--grouped-background': colors.dark[8],
     '--mantine-color-error': colors.red[4],
+    '--mantine-color-gray-light': colors.dark[5],
+    '--mantine-color-gray-light-hover': colors.dark[4],
   },
 });

@@ -6,6 +6,7 @@ function readTable(content, encoding = 'utf-8') {
   return readCsv(Buffer.from(content), {
     columns: { path: ['файл'], amount: [] },
     requiredColumns: ['path'],
+    maxRowCount: 10,
     encoding,
   });
 }
@@ -36,6 +37,10 @@ it('numbers rows as a spreadsheet does', () => {
   const { rows } = readTable('Title\npath\n"two\nlines"\n\nb.pdf');
 
   expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([3, 5]);
+});
+
+it('does not count trailing empty rows towards maxRowCount', () => {
+  expect(readCells(`path;amount\na.pdf;\n${';\r\n'.repeat(1000)}`)).toEqual([{ path: 'a.pdf' }]);
 });
 
 it('lists the columns that it ignores', () => {

@@ -3,11 +3,13 @@ import { isAscii, isUtf8 } from 'node:buffer';
 import { CsvError as ParserError, parse } from 'csv-parse/sync';
 
 import type { CsvEncoding } from '../contract/csv-encodings.ts';
+import { ApiError } from '../errors.ts';
 import { CsvError } from './csv-error.ts';
 import { normalizeText } from './normalize-text.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 50;
+const MAX_COLUMN_COUNT = 500;
 
 /** What a decoder produces from bytes of another encoding: the replacement character, NUL and C1 controls. */
 const UNDECODABLE_CHARACTER = /[\uFFFD\0\x80-\x9F]/;
@@ -17,6 +19,8 @@ interface CsvOptions<Key extends string> {
   columns: Record<Key, string[]>;
   requiredColumns: NoInfer<Key>[];
   encoding: CsvEncoding;
+  /** Counts the rows below the header, except the empty ones at the end of the file. */
+  maxRowCount: number;
 }
 
 export interface CsvRow<Key extends string> {
@@ -47,7 +51,7 @@ function createColumnLookup<Key extends string>(columns: Record<Key, string[]>):
 function findHeader<Key>(records: string[][], findColumnKey: FindColumnKey<Key>) {
   const columnCounts = records
     .slice(0, MAX_HEADER_ROW_NUMBER)
-    .map((record) => new Set(record.map(findColumnKey).filter(Boolean)).size);
+    .map((record) => new Set(record.slice(0, MAX_COLUMN_COUNT).map(findColumnKey).filter(Boolean)).size);
   const columnCount = Math.max(0, ...columnCounts);
   return { columnCount, headerIndex: Math.max(0, columnCounts.indexOf(columnCount)) };
 }
@@ -62,10 +66,25 @@ function selectDelimiter<Key>(text: string, findColumnKey: FindColumnKey<Key>): 
   return DELIMITERS[columnCounts.indexOf(Math.max(...columnCounts))];
 }
 
-function parseRecords(text: string, delimiter: string | undefined): string[][] {
+/** A spreadsheet with formatted columns saves up to a million empty rows after the data. */
+function removeTrailingEmptyRows(text: string, delimiter: string | undefined): string {
+  let length = text.length;
+  while (length > 0 && [delimiter, '\r', '\n'].includes(text[length - 1])) {
+    length -= 1;
+  }
+  return text.slice(0, length);
+}
+
+function parseRecords(text: string, delimiter: string | undefined, maxRecordCount: number): string[][] {
   try {
-    const options = { delimiter, relax_column_count: true, relax_quotes: true, trim: true };
-    return parse(text, { ...options, record_delimiter: ['\r\n', '\n', '\r'] });
+    return parse(removeTrailingEmptyRows(text, delimiter), {
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      trim: true,
+      to: maxRecordCount,
+    });
   } catch (error) {
     if (!(error instanceof ParserError)) {
       throw error;
@@ -121,14 +140,18 @@ function buildRow<Key extends string>(record: string[], keys: (Key | undefined)[
  * the header, empty rows, and header names in any letter case. Throws `CsvError` for the first structural fault.
  */
 export function readCsv<Key extends string>(content: Buffer, options: CsvOptions<Key>): CsvTable<Key> {
+  const { maxRowCount } = options;
   const findColumnKey = createColumnLookup(options.columns);
   const text = new TextDecoder(options.encoding).decode(content).normalize('NFC');
-  const records = parseRecords(text, selectDelimiter(text, findColumnKey));
+  const records = parseRecords(text, selectDelimiter(text, findColumnKey), MAX_HEADER_ROW_NUMBER + maxRowCount + 1);
   assertEncodingMatches(content, options.encoding, records);
 
   const { headerIndex } = findHeader(records, findColumnKey);
   const headerRowNumber = headerIndex + 1;
-  const header = records[headerIndex] ?? [];
+  if (records.length - headerRowNumber > maxRowCount) {
+    throw new ApiError('csv_too_large', `the CSV file must have at most ${maxRowCount} rows`, { maxRowCount });
+  }
+  const header = records[headerIndex]?.slice(0, MAX_COLUMN_COUNT) ?? [];
   const keys = header.map(findColumnKey);
   const columnNames = mapColumnNames(header, keys, headerRowNumber);
   const missingColumn = options.requiredColumns.find((key) => !columnNames.has(key));

@@ -40,7 +40,7 @@ export async function getData<Data>(request: Promise<{ data?: Data; error?: Erro
   const code = error?.code ?? 'internal_error';
   if (SESSION_ERROR_CODES.includes(code) && accessToken && accessToken === getAccessToken()) {
     setAccessToken(null);
-    notifications.show({ message: errorText.unauthenticated, color: 'red', withCloseButton: false });
+    notifications.show({ message: errorText.unauthenticated, color: 'red' });
   }
   throw new RequestError(code, error?.details);
 }

@@ -4,8 +4,7 @@ import { subscribeToSession } from './session';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
-    // Nothing is cached between pages, so a form never opens on an old version of its record.
-    queries: { gcTime: 0, retry: false, networkMode: 'always' },
+    queries: { retry: false, networkMode: 'always' },
     mutations: { networkMode: 'always' },
   },
 });

@@ -13,9 +13,9 @@ export function useWrite<Input = void>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input: Input) => write(input).finally(() => queryClient.invalidateQueries()),
+    onMutate: () => notifications.clean(),
     onSuccess() {
-      notifications.clean();
-      notifications.show({ message: successMessage, color: 'teal', withCloseButton: false, role: 'status' });
+      notifications.show({ message: successMessage, color: 'teal', role: 'status' });
       onSuccess();
     },
   });

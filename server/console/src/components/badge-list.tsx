@@ -11,13 +11,7 @@ export function BadgeList({ labels, emptyLabel = '—' }: { labels: string[]; em
   return (
     <Group gap={4}>
       {labels.map((label, index) => (
-        <Badge
-          key={index}
-          color="gray"
-          maw={260}
-          title={label}
-          styles={{ label: { width: 'max-content', maxWidth: 240 } }}
-        >
+        <Badge key={index} color="gray" title={label}>
           {label}
         </Badge>
       ))}

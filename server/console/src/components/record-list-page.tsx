@@ -1,5 +1,5 @@
 import { Group } from '@mantine/core';
-import { useState, type ComponentType } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 
 import { commonText } from '@/i18n/common-text';
 
@@ -22,6 +22,8 @@ interface Props<Row> {
   title: string;
   icon: IconName;
   text: { description: string; add: string; empty: string; deleteWarning?: string };
+  /** Shown above the list. */
+  notice?: ReactNode;
   records: Row[];
   /** The columns between the name and the delete button. */
   columns: Column<Row>[];
@@ -70,6 +72,7 @@ export function RecordListPage<Row extends { id: string; name: string }>(props: 
         </AddButton>
       }
     >
+      {props.notice}
       {records.length > 0 ? (
         <DataTable columns={columns} rows={records} getRowKey={({ id }) => id} />
       ) : (

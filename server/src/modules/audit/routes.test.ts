@@ -39,6 +39,17 @@ describe('GET /admin/audit-events', () => {
     expect(actions).toEqual(['downloaded', 'viewed', 'created']);
   });
 
+  it('names a changed field by its key', async () => {
+    const { client, ...organisation } = await createAdministeredOrganisation();
+    const document = await createContract(organisation);
+    const memberClient = await createClient(organisation.member);
+    await memberClient.patch(`/documents/${document.id}`).send({ version: 1, metadata: { amount: 500 } });
+
+    const response = await client.get('/admin/audit-events').query({ category: 'change' });
+
+    expect(response.body.items[0].details).toEqual({ version: 2, fieldKeys: ['amount'] });
+  });
+
   it('filters by actor', async () => {
     const { client, member } = await createAdministeredOrganisation();
     await createViewEvents(member, [{}]);

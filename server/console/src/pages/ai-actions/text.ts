@@ -14,7 +14,8 @@ export const text = selectText({
     outputMode: 'Result',
     outputModes: { text: 'Text', metadata: 'Field values to confirm', new_document: 'A new draft document' },
     promptTemplate: 'Instruction',
-    promptTemplateDescription: 'The model receives this instruction with the text of the document.',
+    promptTemplateDescription:
+      'The model receives this instruction with the text of the document. Placeholders: {{title}}, {{type}}, {{language}} and field keys, such as {{amount}}.',
   },
   uk: {
     description: 'Користувачі з дозволеною роллю запускають ці дії для документів, до яких мають доступ.',
@@ -33,6 +34,7 @@ export const text = selectText({
       new_document: 'Нова чернетка документа',
     },
     promptTemplate: 'Інструкція',
-    promptTemplateDescription: 'Модель отримує цю інструкцію разом із текстом документа.',
+    promptTemplateDescription:
+      'Модель отримує цю інструкцію разом із текстом документа. Підстановки: {{title}}, {{type}}, {{language}} і ключі полів, наприклад {{amount}}.',
   },
 });

@@ -16,7 +16,9 @@ function formatValue(attribute: string, value: AuditEvent['details'][string]): s
 }
 
 export function EventDetails({ details }: Pick<AuditEvent, 'details'>) {
-  return Object.entries(details).map(([attribute, value]) => {
+  // An id, such as `fileId`, means nothing to a reader. The export has it.
+  const entries = Object.entries(details).filter(([attribute]) => !attribute.endsWith('Id'));
+  return entries.map(([attribute, value]) => {
     const formattedValue = formatValue(attribute, value);
     return (
       formattedValue && (

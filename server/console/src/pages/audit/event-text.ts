@@ -9,7 +9,7 @@ const actionLabels: Partial<Record<string, string>> = selectText({
     sign_in_failed: 'Sign-in failed',
     viewed: 'Opened a document',
     downloaded: 'Downloaded a file',
-    prefetched: 'Saved for offline use',
+    prefetched: 'Stored on a phone for offline use',
     commented: 'Commented',
     created: 'Created a document',
     approved: 'Approved',
@@ -48,6 +48,8 @@ const actionLabels: Partial<Record<string, string>> = selectText({
     ai_action_created: 'Added an AI action',
     ai_action_updated: 'Changed an AI action',
     ai_action_deleted: 'Deleted an AI action',
+    ai_action_requested: 'Ran an AI action',
+    summary_requested: 'Requested a summary',
   },
   uk: {
     signed_in: 'Вхід',
@@ -55,7 +57,7 @@ const actionLabels: Partial<Record<string, string>> = selectText({
     sign_in_failed: 'Невдала спроба входу',
     viewed: 'Відкрито документ',
     downloaded: 'Завантажено файл',
-    prefetched: 'Збережено для роботи без зв’язку',
+    prefetched: 'Збережено на телефоні для роботи без зв’язку',
     commented: 'Додано коментар',
     created: 'Створено документ',
     approved: 'Погоджено',
@@ -94,6 +96,8 @@ const actionLabels: Partial<Record<string, string>> = selectText({
     ai_action_created: 'Додано дію ШІ',
     ai_action_updated: 'Змінено дію ШІ',
     ai_action_deleted: 'Видалено дію ШІ',
+    ai_action_requested: 'Запущено дію ШІ',
+    summary_requested: 'Замовлено стислий виклад',
   },
 });
 

@@ -9,6 +9,7 @@ import { AddButton } from '@/components/add-button';
 import type { EditorProps } from '@/components/record-list-page';
 import { Section } from '@/components/section';
 import { FormDrawer } from '@/forms/form-drawer';
+import { KeyInput } from '@/forms/key-input';
 import { buildFolderOptions } from '@/forms/options';
 import { commonText } from '@/i18n/common-text';
 
@@ -33,12 +34,7 @@ export function DocumentTypeEditor({ record, onClose }: EditorProps<AdminDocumen
     <FormDrawer title={record?.name ?? text.add} size="xl" form={form} onSave={saveDocumentType} onClose={onClose}>
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <TextInput data-autofocus label={commonText.name} {...form.getInputProps('name')} />
-        <TextInput
-          label={commonText.key}
-          description={commonText.keyDescription}
-          disabled={Boolean(record)}
-          {...form.getInputProps('key')}
-        />
+        <KeyInput readOnly={Boolean(record)} {...form.getInputProps('key')} />
       </SimpleGrid>
       <Select
         label={text.defaultFolder}

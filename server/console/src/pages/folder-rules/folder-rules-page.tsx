@@ -31,7 +31,7 @@ function RulesEditor({ documentType, onReset }: DocumentTypeEditorProps) {
   return (
     <Grid gap="xl">
       <Grid.Col span={{ base: 12, lg: 7.5 }}>
-        <PageForm form={form} onSave={saveRules} onReset={onReset}>
+        <PageForm form={form} currentVersion={documentType.version} onSave={saveRules} onReset={onReset}>
           {rules.map(({ listKey }, index) => (
             <RuleCard key={listKey} form={form} index={index} fields={fields} />
           ))}

@@ -7,6 +7,7 @@ import type { AdminRole } from '@/api/schema';
 import { getDeleteOptions, getUpdateOptions } from '@/api/use-write';
 import { RecordListPage, type EditorProps } from '@/components/record-list-page';
 import { FormDrawer } from '@/forms/form-drawer';
+import { KeyInput } from '@/forms/key-input';
 import { validateKey, validateName } from '@/forms/validators';
 import { commonText, pageTitles } from '@/i18n/common-text';
 import { formatNumber } from '@/i18n/format';
@@ -41,12 +42,7 @@ function RoleEditor({ record, onClose }: EditorProps<AdminRole>) {
   return (
     <FormDrawer title={record?.name ?? text.add} form={form} onSave={saveRole} onClose={onClose}>
       <TextInput data-autofocus label={commonText.name} {...form.getInputProps('name')} />
-      <TextInput
-        label={commonText.key}
-        description={commonText.keyDescription}
-        disabled={Boolean(record)}
-        {...form.getInputProps('key')}
-      />
+      <KeyInput readOnly={Boolean(record)} {...form.getInputProps('key')} />
     </FormDrawer>
   );
 }

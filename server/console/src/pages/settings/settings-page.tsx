@@ -47,7 +47,12 @@ function SettingsForm({ environment, onReset }: { environment: AdminEnvironment;
   const timeZones = [...new Set([...TIME_ZONES, form.values.timeZone])];
 
   return (
-    <PageForm form={form} onSave={(body) => getData(api.PUT('/admin/environment', { body }))} onReset={onReset}>
+    <PageForm
+      form={form}
+      currentVersion={environment.version}
+      onSave={(body) => getData(api.PUT('/admin/environment', { body }))}
+      onReset={onReset}
+    >
       <TextInput label={text.name} {...form.getInputProps('name')} />
       <Select
         label={text.timeZone}

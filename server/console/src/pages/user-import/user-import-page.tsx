@@ -42,6 +42,7 @@ export function UserImportPage() {
       : skipToken,
     // The import applies the preview that the administrator has read, so it must not change unnoticed.
     refetchOnWindowFocus: false,
+    gcTime: 0,
   });
   const write = useWrite(
     (input: { file: File; checksum: string }) =>
@@ -84,7 +85,7 @@ export function UserImportPage() {
       </Group>
       {!file && <EmptyState icon="account-multiple-plus-outline">{text.empty}</EmptyState>}
       {isLoading && <Spinner />}
-      <ErrorNotice error={error ?? write.error} />
+      <ErrorNotice error={error ?? (write.variables?.file === file && write.error)} />
       <Suspense fallback={<Spinner />}>
         {file && preview && (
           <ImportPreview

@@ -27,7 +27,7 @@ function WorkflowEditor({ documentType, onReset }: DocumentTypeEditorProps) {
   return (
     <Grid gap="xl">
       <Grid.Col span={{ base: 12, lg: 7.5 }}>
-        <PageForm form={form} onSave={saveWorkflow} onReset={onReset}>
+        <PageForm form={form} currentVersion={documentType.version} onSave={saveWorkflow} onReset={onReset}>
           {stages.length === 0 && <EmptyState icon="archive-outline">{text.empty}</EmptyState>}
           {form.values.stages.map((stage, index) => (
             <StageCard

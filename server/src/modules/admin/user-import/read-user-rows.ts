@@ -1,6 +1,5 @@
 import { MAX_NAME_LENGTH, MAX_USER_CSV_ROW_COUNT } from '../../../contract/admin-input.ts';
 import type { CsvEncoding } from '../../../contract/csv-encodings.ts';
-import { ApiError } from '../../../errors.ts';
 import type { Department } from '../../../models/department.ts';
 import type { Role } from '../../../models/role.ts';
 import type { Language } from '../../../models/user.ts';
@@ -87,11 +86,6 @@ function createRowParser(directory: Directory) {
 }
 
 function parseTable(table: CsvTable<Column>, directory: Directory) {
-  if (table.rows.length > MAX_USER_CSV_ROW_COUNT) {
-    const message = `file must have at most ${MAX_USER_CSV_ROW_COUNT} rows, received ${table.rows.length}`;
-    throw new ApiError('csv_too_large', message, { maxRowCount: MAX_USER_CSV_ROW_COUNT });
-  }
-
   const parseRow = createRowParser(directory);
   const problems: ImportProblem[] = [];
   const rows = table.rows.map((row) =>
@@ -106,7 +100,13 @@ function parseTable(table: CsvTable<Column>, directory: Directory) {
 /** Returns either the rows or the problems of a user CSV file. */
 export function readUserRows({ content, encoding }: UserCsvFile, directory: Directory): ReturnType<typeof parseTable> {
   try {
-    return parseTable(readCsv(content, { columns: COLUMNS, requiredColumns: ['email'], encoding }), directory);
+    const table = readCsv(content, {
+      columns: COLUMNS,
+      requiredColumns: ['email'],
+      encoding,
+      maxRowCount: MAX_USER_CSV_ROW_COUNT,
+    });
+    return parseTable(table, directory);
   } catch (error) {
     if (error instanceof CsvError) {
       return { rows: [], problems: [{ ...error.location, code: error.code, value: '' }], ignoredColumns: [] };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const importProblemSchema = z
+const importProblemSchema = z
   .object({
     rowNumber: z.int(),
     column: z.string().meta({ description: 'The header text, else the column number' }),
