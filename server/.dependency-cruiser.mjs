@@ -1,7 +1,7 @@
 /** Top layer first. A layer imports only from itself and from the layers below it. */
 const LAYERS = [
   '(main|server|routes|job-list)\\.ts|cli/',
-  'modules/(admin|bulk|ai|filters|offline)/',
+  'modules/(admin|archive|bulk|ai|filters|offline)/',
   'modules/(ingestion|tasks|comments|discussions|search)/',
   'modules/documents/',
   'modules/(workflows|conversations)/',

@@ -8,6 +8,7 @@ import { bulkRoutes } from './modules/bulk/routes.ts';
 import { commentRoutes } from './modules/comments/routes.ts';
 import { discussionRoutes } from './modules/discussions/routes.ts';
 import { documentTypeRoutes } from './modules/document-types/routes.ts';
+import { approvalSheetRoute } from './modules/documents/approval-sheet/route.ts';
 import { documentFileRoutes } from './modules/documents/file-routes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
 import { filterRoutes } from './modules/filters/routes.ts';
@@ -31,6 +32,7 @@ export const routes: Route[] = [
   ...ingestionRoutes,
   ...documentRoutes,
   ...documentFileRoutes,
+  approvalSheetRoute,
   ...taskRoutes,
   ...bulkRoutes,
   ...commentRoutes,
