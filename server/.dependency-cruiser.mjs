@@ -1,12 +1,12 @@
 /** Top layer first. A layer imports only from itself and from the layers below it. */
 const LAYERS = [
   '(main|server|routes|job-list)\\.ts|cli/',
-  'modules/(admin|archive|bulk|ai|filters|offline)/',
+  'modules/(admin|archive|bulk|ai|filters|offline|retention)/',
   'modules/(ingestion|tasks|comments|discussions|search)/',
   'modules/documents/',
   'modules/(workflows|conversations)/',
   'modules/(auth|users|folders|document-types|files|search-index|notifications|audit)/',
-  '(http|jobs|realtime)/',
+  '(http|jobs|metrics|realtime)/',
   'access/',
   '(models|database)/',
   '(adapters|text-processing)/|(config|errors|services)\\.ts',

@@ -4,6 +4,8 @@ import { sendSignInCodeJob } from './modules/auth/send-sign-in-code-job.ts';
 import { extractTextJob } from './modules/documents/text-extraction/extract-text-job.ts';
 import { recognizeTextJob } from './modules/documents/text-extraction/recognize-text-job.ts';
 import { notificationJobs } from './modules/notifications/jobs.ts';
+import { deleteExpiredRowsJob } from './modules/retention/delete-expired-rows-job.ts';
+import { deleteOrphanedFilesJob } from './modules/retention/delete-orphaned-files-job.ts';
 import { reconciliationJobs } from './modules/tasks/reconciliation-jobs.ts';
 
 export const jobs: Job[] = [
@@ -13,4 +15,6 @@ export const jobs: Job[] = [
   aiRunJob,
   ...notificationJobs,
   ...reconciliationJobs,
+  deleteExpiredRowsJob,
+  deleteOrphanedFilesJob,
 ];

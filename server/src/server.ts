@@ -10,6 +10,7 @@ import { createExpressApp } from './http/create-express-app.ts';
 import { healthRoute } from './http/health-route.ts';
 import { jobs } from './job-list.ts';
 import { startJobRunner } from './jobs/job-runner.ts';
+import { startMetricsServer } from './metrics/start-metrics-server.ts';
 import { connectModels } from './models/connect-models.ts';
 import { loadVisibleNotification } from './modules/notifications/serialize-notification.ts';
 import { startSocketServer } from './realtime/start-socket-server.ts';
@@ -42,6 +43,7 @@ export async function startServer(
       : await startSocketServer(httpServer, context, loadVisibleNotification);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const jobRunner = config.PROCESS_ROLE === 'api' ? undefined : await startJobRunner(jobs, context);
+  const metricsServer = config.METRICS_PORT ? await startMetricsServer(config.METRICS_PORT, context) : undefined;
 
   return {
     port: (httpServer.address() as AddressInfo).port,
@@ -49,6 +51,7 @@ export async function startServer(
       const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await Promise.all([once(httpServer.close(), 'close'), socketServer?.stop(), jobRunner?.stop()]);
       clearTimeout(timer);
+      await metricsServer?.stop();
       await database.close();
     },
   };

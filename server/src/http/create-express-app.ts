@@ -1,16 +1,17 @@
-import express, { type ErrorRequestHandler, type Express, type Router } from 'express';
+import express, { type ErrorRequestHandler, type Express, type Request, type Router } from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 
 import { MAX_JSON_BODY_BYTES } from '../contract/limits.ts';
 import { ApiError } from '../errors.ts';
+import { measureRequest } from '../metrics/durations.ts';
 import type { ServerContext } from '../services.ts';
 import type { Route } from './define-route.ts';
 import { createConsoleRouter } from './serve-console.ts';
 
 /** Headers, query strings and bodies can hold tokens, codes and document content, so the log omits them. */
 const LOG_SERIALIZERS = {
-  req: ({ method, url }: { method: string; url: string }) => ({ method, path: url.split('?')[0] }),
+  req: ({ raw }: { raw: Request }) => ({ method: raw.method, path: raw.url.split('?')[0], clientAddress: raw.ip }),
   res: ({ statusCode }: { statusCode: number }) => ({ statusCode }),
 };
 
@@ -44,6 +45,8 @@ const handleError: ErrorRequestHandler = (error, request, response, _next) => {
 export function createExpressApp(routes: Route[], context: ServerContext, extensionRouter?: Router): Express {
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', context.config.TRUSTED_PROXIES);
+  app.use(measureRequest);
   app.use(pinoHttp({ logger: context.logger, serializers: LOG_SERIALIZERS }));
   if (extensionRouter) {
     app.use(extensionRouter);
