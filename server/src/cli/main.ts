@@ -1,20 +1,58 @@
 import { program } from 'commander';
-import { ConnectionError } from 'sequelize';
+import { ConnectionError, DatabaseError } from 'sequelize';
 
 import { ConfigError } from '../config.ts';
+import { CSV_ENCODINGS } from '../contract/csv-encodings.ts';
 import { ApiError } from '../errors.ts';
+import { CsvError } from '../text-processing/csv-error.ts';
 import { createEnvironmentCommand } from './create-environment-command.ts';
+import { exportArchiveCommand } from './export-archive-command.ts';
+import { importArchiveCommand } from './import-archive-command.ts';
+import { migrateCommand } from './migrate-command.ts';
+import { rebuildSearchIndexCommand } from './rebuild-search-index-command.ts';
+import { setEnvironmentStatusCommand } from './set-environment-status-command.ts';
+import { verifyStorageCommand } from './verify-storage-command.ts';
 
-program.name('paraph').description('Administers a Paraph server.').addCommand(createEnvironmentCommand);
+const EXIT_CODES_HELP = `
+Exit codes:
+  0  success
+  1  invalid input or configuration, or the command did not finish
+  2  an import, export or verification finished, but some files failed`;
+
+/** Returns undefined for an error that the operator cannot correct, which keeps its stack trace. */
+function describeError(error: unknown): string | undefined {
+  if (error instanceof ConnectionError) {
+    return `cannot connect to DATABASE_URL: ${error.message}`;
+  }
+  if (error instanceof CsvError) {
+    const hint = error.code === 'wrong_encoding' ? `; set --encoding to one of ${CSV_ENCODINGS.join(', ')}` : '';
+    return `nothing was imported; CSV ${error.message}${hint}`;
+  }
+  const isSystemError = error instanceof Error && 'syscall' in error;
+  if (isSystemError || error instanceof ConfigError || error instanceof ApiError || error instanceof DatabaseError) {
+    return error.message;
+  }
+  return undefined;
+}
+
+program
+  .name('paraph')
+  .description('Administers a Paraph server. It reads the same environment variables as the server.')
+  .addHelpText('afterAll', EXIT_CODES_HELP)
+  .addCommand(migrateCommand)
+  .addCommand(createEnvironmentCommand)
+  .addCommand(setEnvironmentStatusCommand)
+  .addCommand(importArchiveCommand)
+  .addCommand(exportArchiveCommand)
+  .addCommand(verifyStorageCommand)
+  .addCommand(rebuildSearchIndexCommand);
 
 try {
   await program.parseAsync();
 } catch (error) {
-  if (error instanceof ConnectionError) {
-    program.error(`error: cannot connect to DATABASE_URL: ${error.message}`);
+  const description = describeError(error);
+  if (description === undefined) {
+    throw error;
   }
-  if (error instanceof ConfigError || error instanceof ApiError) {
-    program.error(`error: ${error.message}`);
-  }
-  throw error;
+  program.error(`error: ${description}`);
 }
