@@ -1,4 +1,4 @@
-// The entry point of the browser preview. Query parameters: `apiUrl=<server>`, `camera=denied`.
+// The entry point of the browser preview. Query parameters: `apiUrl=<server>`, `camera=denied`, `passcode=none`.
 // `notifications=granted` or `notifications=denied` presets that permission, and `link=paraph://...` opens a link.
 import './switch_style';
 import './text_input_polyfill';
@@ -12,8 +12,10 @@ import {createUploader} from '@platform/uploader';
 import {subscribeToBrowserConnectivity} from './browser_connectivity';
 import {browserDatePicker} from './browser_date_picker';
 import {appendBrowserFile, browserFiles} from './browser_files';
+import {BrowserSsoView} from './browser_sso_view';
 import {BrowserViewer} from './browser_viewer';
 import {createFakeCamera} from './fake_camera';
+import {createFakeDeviceSecurity} from './fake_device_security';
 import {createFakeLinks, createFakeNotifications, parsePermission} from './fake_notifications';
 
 const options = new URLSearchParams(window.location.search);
@@ -26,6 +28,8 @@ const {App} = createApp({
     files: browserFiles,
     datePicker: browserDatePicker,
     ViewerWebView: BrowserViewer,
+    SsoWebView: BrowserSsoView,
+    deviceSecurity: createFakeDeviceSecurity(options.get('passcode') !== 'none'),
     camera: createFakeCamera(options.get('camera') === 'denied' ? 'denied' : 'granted'),
     openSystemSettings: async () => window.alert('A phone opens its settings here.'),
     notifications: createFakeNotifications(parsePermission(options.get('notifications'))),

@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {createHash, randomUUID} from 'node:crypto';
 
 import {createElement, useImperativeHandle} from 'react';
 
@@ -28,6 +28,11 @@ function createFakeCamera() {
             return createElement('FakeCameraPreview', {...props, testID: 'fake_camera.preview'});
         },
     };
+}
+
+async function generateProofKey() {
+    const codeVerifier = randomUUID();
+    return {codeVerifier, codeChallenge: createHash('sha256').update(codeVerifier).digest('base64url')};
 }
 
 function createObservable(initialValue) {
@@ -63,6 +68,12 @@ export function createFakeServices(server, overrides = {}) {
         },
         files: createFakeFiles(),
         ViewerWebView: () => null,
+        SsoWebView: () => null,
+        deviceSecurity: {
+            authenticateOwner: async () => 'authenticated',
+            setScreenProtection: async () => undefined,
+            clearCookies: () => undefined,
+        },
         pickFile: async () => ({uri: 'file:///picked.pdf', name: 'Appendix.pdf', mimeType: 'application/pdf'}),
         camera: createFakeCamera(),
         images: {encodeJpeg: async (uri) => ({uri, width: 1654, height: 2339})},
@@ -72,6 +83,7 @@ export function createFakeServices(server, overrides = {}) {
         datePicker: {presentation: 'dialog', pickDate: async (initialDate) => initialDate},
         copyText: async () => true,
         generateId: randomUUID,
+        generateProofKey,
         getDeviceLanguage: () => 'en',
         openSystemSettings: async () => undefined,
         subscribeToConnectivity: connectivity.subscribe,

@@ -12,6 +12,7 @@ export type TabParamList = {
 export type RootStackParamList = {
     SignIn: undefined;
     SignInCode: {host: string; email: string};
+    SignInSso: {account: {host: string; email: string}; url: string; codeVerifier: string};
     Tabs: NavigatorScreenParams<TabParamList> | undefined;
     DocumentDetail: {documentId: string};
     EditDocument: {documentId: string};

@@ -1,6 +1,12 @@
 import type {ErrorCode, ErrorResponse} from './api';
 
-type LocalErrorCode = 'network_error' | 'request_timeout' | 'storage_failed' | 'camera_failed';
+type LocalErrorCode =
+    | 'network_error'
+    | 'request_timeout'
+    | 'storage_failed'
+    | 'camera_failed'
+    | 'passcode_missing'
+    | 'unlock_failed';
 
 /** The app's one error type. It is a plain object, so the store and the outbox can hold it. */
 export type AppError = {

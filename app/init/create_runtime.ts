@@ -7,6 +7,7 @@ import {flushOutbox} from '@actions/remote/outbox';
 import {createClient} from '@client/create_client';
 import {createCredentialStorage} from '@client/credential_storage';
 import {api} from '@client/rest/api';
+import {startAppLockManager} from '@managers/app_lock_manager';
 import {startCacheManager} from '@managers/cache_manager';
 import {startDeviceManager} from '@managers/device_manager';
 import {startNotificationCentreManager} from '@managers/notification_centre_manager';
@@ -23,6 +24,7 @@ import {createRowStorage} from '@store/row_storage';
 import type {Services} from '@typings/platform/services';
 
 const MANAGERS = [
+    startAppLockManager,
     startDeviceManager,
     startOutboxManager,
     startPostManager,

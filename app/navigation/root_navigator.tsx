@@ -20,6 +20,7 @@ import {RulesScreen} from '@screens/rules/rules';
 import {ScanScreen} from '@screens/scan/scan';
 import {SignInScreen} from '@screens/sign_in/sign_in';
 import {SignInCodeScreen} from '@screens/sign_in/sign_in_code';
+import {SignInSsoScreen} from '@screens/sign_in/sign_in_sso';
 import {ViewerScreen} from '@screens/viewer/viewer';
 import {selectCurrentUser} from '@selectors/session';
 
@@ -43,6 +44,10 @@ const signedOutScreens = (
         <Stack.Screen
             name='SignInCode'
             component={SignInCodeScreen}
+        />
+        <Stack.Screen
+            name='SignInSso'
+            component={SignInSsoScreen}
         />
     </>
 );

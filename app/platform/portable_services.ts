@@ -7,6 +7,7 @@ import {copyText} from './clipboard';
 import {subscribeToConnectivity, subscribeToForeground} from './device_state';
 import {pickFile} from './file_picker';
 import {images} from './images';
+import {generateProofKey} from './proof_key';
 
 import type {Services} from '@typings/platform/services';
 
@@ -21,6 +22,7 @@ export const portableServices = {
     pickFile,
     copyText,
     generateId: randomUUID,
+    generateProofKey,
     getDeviceLanguage: () => getLocales()[0].languageCode,
     subscribeToConnectivity,
     subscribeToForeground,

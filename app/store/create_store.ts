@@ -13,6 +13,7 @@ import {api} from '@client/rest/api';
 import {logError} from '@utils/logger';
 
 import {acknowledgementsSlice} from './acknowledgements';
+import {appLockSlice} from './app_lock';
 import {deviceSlice} from './device';
 import {documentCacheSlice} from './document_cache';
 import {draftsSlice} from './drafts';
@@ -36,6 +37,7 @@ const PERSISTED_SCHEMA_VERSION = 1;
 const rootReducer = combineSlices(
     api,
     acknowledgementsSlice,
+    appLockSlice,
     deviceSlice,
     documentCacheSlice,
     draftsSlice,

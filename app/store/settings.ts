@@ -3,6 +3,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 type SettingsState = {
     theme: 'system' | 'light' | 'dark';
     installationId?: string;
+    isAppLockEnabled?: boolean;
     isManualCapture?: boolean;
     isNotificationPromptAnswered?: boolean;
 };

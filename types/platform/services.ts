@@ -1,8 +1,10 @@
 import type {CameraService, ImageService} from './camera';
 import type {DatePickerService} from './date_picker';
+import type {DeviceSecurityService} from './device_security';
 import type {FilePicker} from './file_picker';
 import type {FileService} from './files';
 import type {NotificationService, PushGateway} from './notifications';
+import type {ProofKey, SsoWebViewComponent} from './sso';
 import type {Cipher, KeyValueStorage, ListableStorage} from './storage';
 import type {Uploader} from './uploads';
 import type {ViewerWebViewComponent} from './viewer';
@@ -22,6 +24,8 @@ export type Services = {
     cipher: Cipher;
     files: FileService;
     ViewerWebView: ViewerWebViewComponent;
+    SsoWebView: SsoWebViewComponent;
+    deviceSecurity: DeviceSecurityService;
     pickFile: FilePicker;
     datePicker: DatePickerService;
     camera: CameraService;
@@ -32,6 +36,7 @@ export type Services = {
     pushGateway?: PushGateway;
     copyText(text: string): Promise<boolean>;
     generateId(): string;
+    generateProofKey(): Promise<ProofKey>;
     getDeviceLanguage(): string | null;
     openSystemSettings(): Promise<void>;
     subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe;
