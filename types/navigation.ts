@@ -20,6 +20,7 @@ export type RootStackParamList = {
     Scan: {outboxItemId: string} | undefined;
     Notifications: undefined;
     Viewer: {documentId: string; fileId: string; pageNumber?: number};
+    ApprovalSheet: {documentId: string; displayId: string; version: number};
     Comments: {documentId: string; shouldFocusComposer?: boolean};
     Discussion: {documentId: string; discussionId: string};
     NewDiscussion: {documentId: string};

@@ -21,6 +21,7 @@ import {ScanScreen} from '@screens/scan/scan';
 import {SignInScreen} from '@screens/sign_in/sign_in';
 import {SignInCodeScreen} from '@screens/sign_in/sign_in_code';
 import {SignInSsoScreen} from '@screens/sign_in/sign_in_sso';
+import {ApprovalSheetScreen} from '@screens/viewer/approval_sheet';
 import {ViewerScreen} from '@screens/viewer/viewer';
 import {selectCurrentUser} from '@selectors/session';
 
@@ -66,6 +67,10 @@ const signedInScreens = (
         <Stack.Screen
             name='Viewer'
             component={ViewerScreen}
+        />
+        <Stack.Screen
+            name='ApprovalSheet'
+            component={ApprovalSheetScreen}
         />
         <Stack.Screen
             name='Comments'
