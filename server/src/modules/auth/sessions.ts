@@ -1,5 +1,3 @@
-import { randomBytes } from 'node:crypto';
-
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { Op, type Transaction } from 'sequelize';
@@ -9,21 +7,23 @@ import { ApiError } from '../../errors.ts';
 import { Session } from '../../models/session.ts';
 import { User } from '../../models/user.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
+import { generateToken } from './generate-token.ts';
 
 const ACCESS_TOKEN_LIFETIME_HOURS = 12;
 const REFRESH_TOKEN_LIFETIME_DAYS = 30;
-const TOKEN_BYTES = 32;
 
 export interface SessionTokens {
   accessToken: string;
   refreshToken: string;
 }
 
+export interface UserSession {
+  user: User;
+  tokens: SessionTokens;
+}
+
 function generateTokens(): SessionTokens {
-  return {
-    accessToken: randomBytes(TOKEN_BYTES).toString('base64url'),
-    refreshToken: randomBytes(TOKEN_BYTES).toString('base64url'),
-  };
+  return { accessToken: generateToken(), refreshToken: generateToken() };
 }
 
 function getTokenColumns(tokens: SessionTokens) {
@@ -43,10 +43,7 @@ export async function createSession(user: User, transaction: Transaction): Promi
 }
 
 /** Rotates both tokens. `refreshToken` stays valid until one of the new tokens is used. */
-export async function refreshSession(
-  refreshToken: string,
-  transaction: Transaction,
-): Promise<{ user: User; tokens: SessionTokens }> {
+export async function refreshSession(refreshToken: string, transaction: Transaction): Promise<UserSession> {
   const tokenHash = hashToken(refreshToken);
   const session = await Session.findOne({
     where: { [Op.or]: [{ refreshTokenHash: tokenHash }, { previousRefreshTokenHash: tokenHash }] },

@@ -1,0 +1,7 @@
+import { randomBytes } from 'node:crypto';
+
+const TOKEN_BYTES = 32;
+
+export function generateToken(): string {
+  return randomBytes(TOKEN_BYTES).toString('base64url');
+}
