@@ -11,7 +11,7 @@ import {useSubmit} from '@hooks/use_submit';
 import {commonMessages} from '@i18n/common_messages';
 import {defineMessages} from '@i18n/define_messages';
 
-import {SignInLayout} from './components/sign_in_layout';
+import {SignInLayout} from '@components/sign_in_layout';
 
 import type {RootScreenProps} from '@typings/navigation';
 import type {AppError} from '@typings/result';
@@ -46,7 +46,9 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>) {
         }
         const result = await dispatch(startSignIn(account));
         setError(result.error);
-        if (result.data) {
+        if (result.data?.method === 'sso') {
+            navigation.navigate('SignInSso', {account, ...result.data.request});
+        } else if (result.data) {
             navigation.navigate('SignInCode', account);
         }
     });

@@ -11,7 +11,7 @@ import {useSubmit} from '@hooks/use_submit';
 import {defineMessages} from '@i18n/define_messages';
 
 import {ResendButton} from './components/resend_button';
-import {SignInLayout} from './components/sign_in_layout';
+import {SignInLayout} from '@components/sign_in_layout';
 
 import type {RootScreenProps} from '@typings/navigation';
 import type {AppError} from '@typings/result';

@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
-import {AppText} from '@components/app_text';
-import {FormScrollView} from '@components/form_scroll_view';
-import {Logo} from '@components/logo';
+import {AppText} from './app_text';
+import {FormScrollView} from './form_scroll_view';
+import {Logo} from './logo';
 import {createStylesHook} from '@context/theme';
 
 import type {ReactNode} from 'react';
