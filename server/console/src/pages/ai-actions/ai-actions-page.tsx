@@ -8,6 +8,7 @@ import { getLabels, useRoleOptions } from '@/forms/options';
 import { commonText, pageTitles } from '@/i18n/common-text';
 
 import { AiActionEditor } from './ai-action-editor';
+import { ModelStatus } from './model-status';
 import { text } from './text';
 
 export function AiActionsPage() {
@@ -19,6 +20,7 @@ export function AiActionsPage() {
       title={pageTitles.aiActions}
       icon="creation-outline"
       text={text}
+      notice={<ModelStatus />}
       records={data.items}
       columns={[
         { header: text.engine, render: ({ engine }) => text.engines[engine] },
