@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 
-import {buildConsole, clickButton, fillInputs} from './support/console';
+import {clickButton, fillInputs} from './support/console';
 import {test} from './support/fixtures';
 import {submitAccount} from './support/sign_in';
 
@@ -29,7 +29,6 @@ test.describe('single sign-on', () => {
     });
 
     test('the console opens the requested page on a retry after a cancelled login', async ({page, server}) => {
-        buildConsole();
         await page.goto(`${server.url}/console/roles`);
         await fillInputs(page, {'Environment address': SSO_HOST, 'Work email': `admin@${SSO_HOST}`});
         await clickButton(page, 'Continue');
