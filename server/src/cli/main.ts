@@ -1,10 +1,13 @@
 import { program } from 'commander';
 import { ConnectionError, DatabaseError } from 'sequelize';
 
+import { IdentityProviderError } from '../adapters/identity-provider.ts';
 import { ConfigError } from '../config.ts';
 import { CSV_ENCODINGS } from '../contract/csv-encodings.ts';
 import { ApiError } from '../errors.ts';
 import { CsvError } from '../text-processing/csv-error.ts';
+import { checkConfigCommand } from './check-config-command.ts';
+import { configureSsoCommand } from './configure-sso-command.ts';
 import { createEnvironmentCommand } from './create-environment-command.ts';
 import { exportArchiveCommand } from './export-archive-command.ts';
 import { importArchiveCommand } from './import-archive-command.ts';
@@ -19,8 +22,10 @@ Exit codes:
   1  invalid input or configuration, or the command did not finish
   2  an import, export or verification finished, but some files failed`;
 
+const EXPECTED_ERROR_CLASSES = [ApiError, ConfigError, DatabaseError, IdentityProviderError];
+
 /** Returns undefined for an error that the operator cannot correct, which keeps its stack trace. */
-function describeError(error: unknown): string | undefined {
+function describeError(error: Error): string | undefined {
   if (error instanceof ConnectionError) {
     return `cannot connect to DATABASE_URL: ${error.message}`;
   }
@@ -28,8 +33,7 @@ function describeError(error: unknown): string | undefined {
     const hint = error.code === 'wrong_encoding' ? `; set --encoding to one of ${CSV_ENCODINGS.join(', ')}` : '';
     return `nothing was imported; CSV ${error.message}${hint}`;
   }
-  const isSystemError = error instanceof Error && 'syscall' in error;
-  if (isSystemError || error instanceof ConfigError || error instanceof ApiError || error instanceof DatabaseError) {
+  if ('syscall' in error || EXPECTED_ERROR_CLASSES.some((errorClass) => error instanceof errorClass)) {
     return error.message;
   }
   return undefined;
@@ -37,11 +41,13 @@ function describeError(error: unknown): string | undefined {
 
 program
   .name('paraph')
-  .description('Administers a Paraph server. It reads the same environment variables as the server.')
+  .description("Administers a Paraph server. Run it as the server's system user, with the same environment variables.")
   .addHelpText('afterAll', EXIT_CODES_HELP)
+  .addCommand(checkConfigCommand)
   .addCommand(migrateCommand)
   .addCommand(createEnvironmentCommand)
   .addCommand(setEnvironmentStatusCommand)
+  .addCommand(configureSsoCommand)
   .addCommand(importArchiveCommand)
   .addCommand(exportArchiveCommand)
   .addCommand(verifyStorageCommand)
@@ -50,7 +56,7 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  const description = describeError(error);
+  const description = describeError(error as Error);
   if (description === undefined) {
     throw error;
   }

@@ -60,7 +60,12 @@ async function readSourceFile(plan: ImportPlan, entry: SourceEntry, importedChec
 }
 
 /** Returns false when a concurrent import created the document first. */
-async function createImportedDocument(plan: ImportPlan, source: SourceFile, file: StoredFile, transaction: Transaction) {
+async function createImportedDocument(
+  plan: ImportPlan,
+  source: SourceFile,
+  file: StoredFile,
+  transaction: Transaction,
+) {
   const { environment, defaultOwner, defaultType } = plan.target;
   const { relativePath, folderId } = source;
   await queryRows('SELECT pg_advisory_xact_lock(hashtextextended($relativePath, 0))', { relativePath }, transaction);

@@ -31,7 +31,8 @@ export const CELL_PROBLEM_DESCRIPTIONS = {
 
 export type CellResult<Value> = ParseResult<Value, keyof typeof CELL_PROBLEM_DESCRIPTIONS>;
 
-const DATE_TIME = /^(?<date>[\d./-]+)([T ](?<time>([01]?\d|2[0-3])(:[0-5]\d){1,2}(\.\d+)?)(?<offset>Z|[+-]\d\d:\d\d)?)?$/;
+const DATE_TIME =
+  /^(?<date>[\d./-]+)([T ](?<time>([01]?\d|2[0-3])(:[0-5]\d){1,2}(\.\d+)?)(?<offset>Z|[+-]\d\d:\d\d)?)?$/;
 
 /** Noon keeps the calendar date on phones in other time zones. */
 const DEFAULT_TIME = '12:00';

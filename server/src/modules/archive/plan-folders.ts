@@ -48,7 +48,9 @@ export async function planFolders(target: ImportTarget, folderPaths: Iterable<st
     return folder;
   }
 
-  const foldersByPath = new Map([...folderPaths].map((folderPath) => [folderPath, resolveFolder(folderPath.split('/'))]));
+  const foldersByPath = new Map(
+    [...folderPaths].map((folderPath) => [folderPath, resolveFolder(folderPath.split('/'))]),
+  );
   return { foldersByPath, newFolders };
 }
 

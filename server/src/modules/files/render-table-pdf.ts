@@ -65,7 +65,13 @@ function drawFooters(pdf: PDFKit.PDFDocument, footer: string): void {
 
 /** Renders titled tables as an A4 PDF with numbered pages. */
 export function renderTablePdf({ language, title, subtitle, tables, closingNotes, footer }: TablePdf): Promise<Buffer> {
-  const pdf = new PDFDocument({ size: 'A4', margin: MARGIN, bufferPages: true, lang: language, info: { Title: title } });
+  const pdf = new PDFDocument({
+    size: 'A4',
+    margin: MARGIN,
+    bufferPages: true,
+    lang: language,
+    info: { Title: title },
+  });
   pdf.font(BOLD_FONT_PATH).fontSize(18).fillColor(TEXT_COLOR).text(title).moveDown(0.2);
   pdf.font(REGULAR_FONT_PATH).fontSize(11).fillColor(SECONDARY_COLOR).text(subtitle);
 

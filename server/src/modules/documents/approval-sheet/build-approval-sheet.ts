@@ -94,12 +94,9 @@ function buildDecisionTable({ document, finalApproval, texts, formatTime }: Shee
 }
 
 function buildFileTable({ document, texts }: SheetContext): PdfTable {
-  const rows = document.files.map(({ kind, source, fileName, byteCount, sha256 }) => {
+  const rows = document.files.map(({ kind, fileName, byteCount, sha256 }) => {
     const lines = [fileName, `${texts.byteCount}: ${byteCount.toLocaleString(texts.locale)}`, 'SHA-256:', sha256];
-    return {
-      cells: [kind === 'main' ? texts.mainFile : texts.attachment, lines.map(joinLines).join('\n')],
-      note: source === 'scan' ? texts.scanNote : undefined,
-    };
+    return { cells: [kind === 'main' ? texts.mainFile : texts.attachment, lines.map(joinLines).join('\n')] };
   });
   return { heading: texts.files, columnWidths: [LABEL_COLUMN_WIDTH, '*'], rows };
 }
@@ -107,7 +104,8 @@ function buildFileTable({ document, texts }: SheetContext): PdfTable {
 export function buildApprovalSheet(input: SheetInput): TablePdf {
   const { document, environment, language } = input;
   const texts = SHEET_TEXTS[language];
-  const formatTime = (time: Date | string) => formatInTimeZone(time, environment.timeZone, `${texts.datePattern} HH:mm`);
+  const formatTime = (time: Date | string) =>
+    formatInTimeZone(time, environment.timeZone, `${texts.datePattern} HH:mm`);
   const context = { ...input, texts, formatTime };
 
   return {
@@ -116,6 +114,7 @@ export function buildApprovalSheet(input: SheetInput): TablePdf {
     subtitle: joinLines(`${document.displayId} · ${environment.name}`),
     tables: [buildDocumentTable(context), buildDecisionTable(context), buildFileTable(context)],
     closingNotes: [
+      texts.checksumNote,
       `${texts.generated}: ${formatTime(new Date())}. ${texts.timeZone}: ${environment.timeZone}.`,
       texts.disclaimer,
     ],

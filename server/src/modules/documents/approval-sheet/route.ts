@@ -19,7 +19,10 @@ async function renderApprovalSheet(user: User, documentId: string, language: Lan
     throw new ApiError('status_conflict', `status must be approved, received ${status}`);
   }
 
-  const documentType = await DocumentType.findOne({ where: { environmentId, key: document.type }, rejectOnEmpty: true });
+  const documentType = await DocumentType.findOne({
+    where: { environmentId, key: document.type },
+    rejectOnEmpty: true,
+  });
   const sheet = buildApprovalSheet({ document, documentType, finalApproval, environment, language });
   return { displayId: document.displayId, content: Buffer.from(await runFileTask('renderTablePdf', sheet)) };
 }
