@@ -12,7 +12,7 @@ function findChromium() {
 
 export default defineConfig({
     testDir: 'e2e',
-    globalSetup: './e2e/support/serve_preview.ts',
+    globalSetup: ['./e2e/support/build_console.ts', './e2e/support/serve_preview.ts'],
     fullyParallel: true,
     forbidOnly: true,
     workers: 2,
