@@ -5,8 +5,8 @@ import PDFDocument from 'pdfkit';
 
 // The standard PDF fonts have no Cyrillic glyphs.
 const require = createRequire(import.meta.url);
-const REGULAR_FONT_PATH = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf');
-const BOLD_FONT_PATH = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf');
+export const REGULAR_FONT_PATH = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf');
+export const BOLD_FONT_PATH = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf');
 
 /** Renders plain text as an A4 PDF. Each entry of `sections` starts on a new page and can span several. */
 export async function renderTextPdf(

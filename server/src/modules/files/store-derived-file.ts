@@ -7,7 +7,8 @@ export type DerivedAttributes = Pick<DocumentFile, 'derivedStorageKey' | 'derive
 
 /**
  * Stores `content`, then calls `commit`, which saves the attributes unless a concurrent call was first.
- * Afterwards `file` is reloaded, and the new or previous content that it does not refer to is deleted.
+ * Afterwards `file` is reloaded. Replaced content is left to `deleteOrphanedFilesJob`, because a running download or
+ * the database dump of a running backup can still refer to it.
  */
 export async function storeDerivedFile(
   storage: FileStorage,
@@ -15,18 +16,8 @@ export async function storeDerivedFile(
   content: Uint8Array,
   commit: (attributes: DerivedAttributes) => Promise<unknown>,
 ): Promise<void> {
-  const previousKey = file.derivedStorageKey;
-  const newKey = randomUUID();
-  await storage.writeFile(newKey, content);
-
-  try {
-    await commit({ derivedStorageKey: newKey, derivedByteCount: content.byteLength });
-  } finally {
-    await file.reload();
-    for (const key of [previousKey, newKey]) {
-      if (key && key !== file.derivedStorageKey) {
-        await storage.deleteFile(key);
-      }
-    }
-  }
+  const derivedStorageKey = randomUUID();
+  await storage.writeFile(derivedStorageKey, content);
+  await commit({ derivedStorageKey, derivedByteCount: content.byteLength });
+  await file.reload();
 }

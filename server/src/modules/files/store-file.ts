@@ -3,6 +3,7 @@ import { randomUUID, subtle } from 'node:crypto';
 import type { Transaction } from 'sequelize';
 
 import type { FileStorage } from '../../adapters/file-storage.ts';
+import { ApiError } from '../../errors.ts';
 import { findIdempotentResponse, runIdempotentTransaction } from '../../http/idempotency.ts';
 import { DocumentFile, type UnavailableReason } from '../../models/document-file.ts';
 import type { User } from '../../models/user.ts';
@@ -17,7 +18,8 @@ export type StoredFile = FileDescription & Pick<DocumentFile, 'storageKey' | 'sh
 
 /**
  * Stores `content` durably, then calls `commit`, whose transaction creates the `DocumentFile` row.
- * The content is deleted when no row refers to it afterwards: after a failure or an idempotent replay.
+ * The content is deleted after a refusal or an idempotent replay. After any other failure, such as a lost
+ * connection, the transaction can still commit, so the content is left to `deleteOrphanedFilesJob`.
  */
 export async function storeFile<Result>(
   storage: FileStorage,
@@ -29,12 +31,21 @@ export async function storeFile<Result>(
   const sha256 = Buffer.from(await subtle.digest('SHA-256', content)).toString('hex');
   await storage.writeFile(storageKey, content);
 
-  try {
-    return await commit({ ...description, storageKey, sha256, byteCount: content.byteLength });
-  } finally {
+  const deleteUnreferencedContent = async () => {
     if ((await DocumentFile.count({ where: { storageKey } })) === 0) {
       await storage.deleteFile(storageKey);
     }
+  };
+
+  try {
+    const result = await commit({ ...description, storageKey, sha256, byteCount: content.byteLength });
+    await deleteUnreferencedContent();
+    return result;
+  } catch (error) {
+    if (error instanceof ApiError) {
+      await deleteUnreferencedContent();
+    }
+    throw error;
   }
 }
 

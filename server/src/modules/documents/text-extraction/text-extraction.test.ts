@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 
+import { connectSocket } from '../../../../dev/connect-socket.ts';
 import { createJpeg } from '../../../../test/factories.ts';
 import {
   createPdf,
@@ -42,6 +43,15 @@ describe('extractTextJob', () => {
 
     const { body } = await client.get('/search').query({ query: 'warehouse' });
     expect(body.items).toMatchObject([{ id: response.body.documentId }]);
+  });
+
+  it('tells connected readers that the document changed', async () => {
+    const { member, response } = await uploadSampleFile('note.txt', 'Text');
+    const { events } = await connectSocket(testServer.url, member);
+
+    await runJobs();
+
+    await expect.poll(() => events.at(-1)?.documentId, { timeout: 20_000 }).toBe(response.body.documentId);
   });
 
   it('sets the page count of a format without pages in the same document version', async () => {

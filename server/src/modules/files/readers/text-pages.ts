@@ -34,23 +34,23 @@ export function cleanExtractedText(text: string): string {
 }
 
 /** Returns the length of the first part of `text`, which ends at a line or word boundary where one is near. */
-function findPartLength(text: string): number {
-  if (text.length <= MAX_PART_LENGTH) {
+function findPartLength(text: string, maxPartLength: number): number {
+  if (text.length <= maxPartLength) {
     return text.length;
   }
-  const part = text.slice(0, MAX_PART_LENGTH);
+  const part = text.slice(0, maxPartLength);
   const boundaries = PART_SEPARATORS.map((separator) => part.lastIndexOf(separator) + 1);
   const lastCharacterEnd = part.isWellFormed() ? part.length : part.length - 1;
-  return boundaries.find((index) => index > MAX_PART_LENGTH / 2) ?? lastCharacterEnd;
+  return boundaries.find((index) => index > maxPartLength / 2) ?? lastCharacterEnd;
 }
 
 /** Splits the text of a format without pages into page-sized parts. */
-export function splitIntoPages(text: string): ExtractedPage[] {
+export function splitIntoPages(text: string, maxPartLength = MAX_PART_LENGTH): ExtractedPage[] {
   validateTextLength(text.length);
   const pages: ExtractedPage[] = [];
   let remainingText = cleanExtractedText(text);
   while (remainingText) {
-    const partLength = findPartLength(remainingText);
+    const partLength = findPartLength(remainingText, maxPartLength);
     pages.push({ text: remainingText.slice(0, partLength).trimEnd(), needsOcr: false });
     remainingText = remainingText.slice(partLength);
   }
