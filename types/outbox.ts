@@ -43,7 +43,8 @@ type OutboxRequest =
     | (NewDocumentContent & {payload: NewDocumentPayload})
     | {kind: 'comment'; payload: {documentId: string; body: string}}
     | {kind: 'message'; payload: {documentId: string; discussionId: string; body: string}}
-    | {kind: 'taskAction'; payload: TaskActionPayload};
+    | {kind: 'taskAction'; payload: TaskActionPayload}
+    | {kind: 'fileReplacement'; payload: {documentId: string; version: number}; files: [NamedOutboxFile]};
 
 export type NewOutboxItem = OutboxRequest & {
 
@@ -69,5 +70,8 @@ export type OutboxItem = NewOutboxItem & {
 };
 
 export type OutboxItemOfKind<Kind extends OutboxItem['kind']> = Extract<OutboxItem, {kind: Kind}>;
+
+/** An item that carries the shown version of its document and increases it. */
+export type VersionedOutboxItem = OutboxItemOfKind<'taskAction' | 'fileReplacement'>;
 
 export type OutboxResponse = CreatedDocument | DocumentWriteResult | Comment | Message;
