@@ -1,5 +1,10 @@
 import type { Readable } from 'node:stream';
 
+export interface StorageEntry {
+  key: string;
+  modifiedAt: Date;
+}
+
 export interface FileStorage {
   /** Resolves once the content is durable. A key is written once. */
   writeFile(key: string, content: Uint8Array): Promise<void>;
@@ -7,4 +12,6 @@ export interface FileStorage {
   openReadStream(key: string): Promise<Readable>;
   /** Resolves also when the key does not exist. */
   deleteFile(key: string): Promise<void>;
+  /** Yields every stored file once, in batches. */
+  listFiles(): AsyncIterable<StorageEntry[]>;
 }
