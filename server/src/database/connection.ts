@@ -1,10 +1,23 @@
+import pg from 'pg';
 import { QueryTypes, Sequelize, type Transaction } from 'sequelize';
+
+/**
+ * Sequelize adds its error listener a moment after a connection opens, and an error before that would end the
+ * process. The error is not lost: the first query on the connection fails.
+ */
+class ClientWithErrorListener extends pg.Client {
+  constructor(config: pg.ClientConfig) {
+    super(config);
+    this.on('error', () => undefined);
+  }
+}
 
 let database: Sequelize | undefined;
 
 /** Opens the process's connection pool. Sequelize binds each model class to one instance, so there is only one. */
 export function openDatabase(databaseUrl: string, poolSize: number): Sequelize {
   database = new Sequelize(databaseUrl, {
+    dialectModule: { ...pg, Client: ClientWithErrorListener },
     logging: false,
     pool: { max: poolSize },
     define: { underscored: true, timestamps: false },

@@ -10,7 +10,8 @@ export interface Job<Payload = unknown> {
   maxAttempts?: number;
   /** A crontab pattern, in UTC, for a periodic job. */
   schedule?: string;
-  run(payload: Payload, context: ServerContext, attemptNumber: number): Promise<void>;
+  /** `shutdownSignal` aborts when the server starts to stop. The server waits for a job that ignores it. */
+  run(payload: Payload, context: ServerContext, attemptNumber: number, shutdownSignal: AbortSignal): Promise<void>;
 }
 
 interface JobRequest<Payload> {
