@@ -1,10 +1,16 @@
 import 'react-native-gesture-handler/jestSetup';
+import './hermes_globals';
 
 import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
+import {wrapAnimationsInAct} from './animations';
+
 jest.mock('react-native-worklets', () => ({
     ...require('react-native-worklets/src/mock'),
+    runOnJS: (callback) => (
+        require('react-native-worklets/src/mock').runOnJS(require('./animations').wrapInAct(callback))
+    ),
     createSynchronizable: (value) => ({getBlocking: () => value, setBlocking: (newValue) => (value = newValue)}),
 }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
@@ -21,6 +27,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 setUpTests();
+wrapAnimationsInAct();
 configure({asyncUtilTimeout: 10_000});
 
 // Two library warnings that every screen test would print: a deprecation, and the absence of native views.
