@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import type { Router } from 'express';
 
@@ -8,6 +9,7 @@ import type { Config } from './config.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { createExpressApp } from './http/create-express-app.ts';
 import { healthRoute } from './http/health-route.ts';
+import { trackRunningRequests } from './http/track-running-requests.ts';
 import { jobs } from './job-list.ts';
 import { startJobRunner } from './jobs/job-runner.ts';
 import { startMetricsServer } from './metrics/start-metrics-server.ts';
@@ -36,7 +38,8 @@ export async function startServer(
   await migrateDatabase(config.DATABASE_URL);
 
   const servedRoutes = config.PROCESS_ROLE === 'worker' ? [healthRoute] : routes;
-  const httpServer = createServer(createExpressApp(servedRoutes, context, extensionRouter));
+  const { trackedRoutes, waitForRunningRequests } = trackRunningRequests(servedRoutes);
+  const httpServer = createServer(createExpressApp(trackedRoutes, context, extensionRouter));
   const socketServer =
     config.PROCESS_ROLE === 'worker'
       ? undefined
@@ -48,9 +51,10 @@ export async function startServer(
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      const timeout = waitForTimeout(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false });
+      void timeout.then(() => httpServer.closeAllConnections());
       await Promise.all([once(httpServer.close(), 'close'), socketServer?.stop(), jobRunner?.stop()]);
-      clearTimeout(timer);
+      await Promise.race([waitForRunningRequests(), timeout]);
       await metricsServer?.stop();
       await database.close();
     },
