@@ -13,6 +13,11 @@ export function buildTaskAction(payloadOverrides = {}) {
     return {kind: 'taskAction', title: 'Contract', files: [], payload};
 }
 
+export function buildFileReplacement() {
+    const file = {path: 'outbox/contract', mimeType: 'application/pdf', name: 'Contract.pdf', byteCount: 1000};
+    return {kind: 'fileReplacement', title: 'Contract', files: [file], payload: {documentId: 'document-1', version: 1}};
+}
+
 export function buildCommentItem(body = 'Check clause 4', documentId = 'document-1') {
     return {kind: 'comment', title: 'Contract', files: [], payload: {documentId, body}};
 }

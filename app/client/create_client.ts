@@ -1,10 +1,11 @@
 import {logError} from '@utils/logger';
 
+import {isSameAccount, type Credentials, type CredentialStorage} from './credential_storage';
 import {sendJsonRequest, sendMultipartRequest, type ApiCall, type Connection} from './transport';
 
-import type {Credentials, CredentialStorage} from './credential_storage';
 import type {OutboxFile} from '@typings/outbox';
 import type {Services} from '@typings/platform/services';
+import type {ProgressListener} from '@typings/platform/uploads';
 import type {AppError, Result} from '@typings/result';
 
 const NO_SESSION_ERROR: AppError = {code: 'unauthenticated', status: 401};
@@ -21,7 +22,7 @@ type Upload = {
     fields: Record<string, string>;
     fileFieldName: string;
     files: OutboxFile[];
-    onProgress: (fraction: number) => void;
+    onProgress: ProgressListener;
 };
 
 type Sender<Data> = (connection: Connection) => Promise<Result<Data>>;
@@ -30,10 +31,6 @@ export type ApiClient = ReturnType<typeof createClient>;
 
 function isSessionRefused(error: AppError | undefined) {
     return error?.status === 401 || error?.code === 'account_disabled';
-}
-
-function isSameAccount(current: Credentials | undefined, expected: Credentials) {
-    return current?.host === expected.host && current.userId === expected.userId;
 }
 
 export function createClient({services, credentialStorage, onSessionExpired}: ClientOptions) {

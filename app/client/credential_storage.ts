@@ -6,6 +6,10 @@ export type Credentials = {host: string; userId: string; accessToken: string; re
 
 export type CredentialStorage = ReturnType<typeof createCredentialStorage>;
 
+export function isSameAccount(left: Credentials | undefined, right: Credentials | undefined) {
+    return left !== undefined && left.host === right?.host && left.userId === right.userId;
+}
+
 /** Keeps the tokens in secure storage, with a copy in memory. Tokens never enter the Redux store. */
 export function createCredentialStorage(secureStorage: KeyValueStorage) {
     let credentials: Credentials | undefined;

@@ -7,6 +7,7 @@ import {convertErrorResponse, runWithTimeout, type ApiCall, type Connection} fro
 import type {paths} from '@typings/api';
 import type {FileService} from '@typings/platform/files';
 import type {Services} from '@typings/platform/services';
+import type {ProgressListener} from '@typings/platform/uploads';
 import type {Result} from '@typings/result';
 
 type ByteStream = ReadableStream<Uint8Array<ArrayBuffer>>;
@@ -19,9 +20,7 @@ export type Download = {
 
     /** Checked after each chunk. A cancelled download stores nothing. */
     isCancelled: () => boolean;
-
-    /** Receives the downloaded fraction, from 0 to 1. */
-    onProgress: (fraction: number) => void;
+    onProgress: ProgressListener;
 };
 
 /** Resolves with undefined when the connection fails, so that every rejection in `saveStream` is a storage failure. */

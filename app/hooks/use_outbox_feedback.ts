@@ -12,7 +12,7 @@ import {useAppNavigation} from './use_app_navigation';
 import type {CreatedDocument} from '@typings/api';
 import type {AppError} from '@typings/result';
 
-/** Shows a snack bar when the server files an upload or an outbox item fails. */
+/** Shows a snack bar when the server accepts an upload or an outbox item fails. */
 export function useOutboxFeedback() {
     const intl = useIntl();
     const store = useAppStore();
@@ -52,6 +52,9 @@ export function useOutboxFeedback() {
             effect(action) {
                 if (outboxItemSent.match(action) && 'displayId' in action.payload.response) {
                     announceDocument(action.payload.response);
+                } else if (outboxItemSent.match(action) && action.payload.item.kind === 'fileReplacement') {
+                    const text = intl.formatMessage({id: 'document_action.replace_file.success', defaultMessage: 'File replaced.'});
+                    showSnackBar({tone: 'success', text});
                 } else if (outboxItemSaved.match(action) && action.payload.state === 'failed' && action.payload.error) {
                     announceFailure(action.payload.error);
                 }

@@ -1,3 +1,4 @@
+import {toByteArray} from 'base64-js';
 import {aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData} from 'expo-crypto';
 
 import type {Cipher} from '@typings/platform/storage';
@@ -17,7 +18,7 @@ export const cipher: Cipher = {
         const encryptionKey = await AESEncryptionKey.import(key, 'base64');
 
         // On Android, fromCombined accepts bytes only.
-        const bytes = Uint8Array.from(atob(ciphertext), (character) => character.charCodeAt(0));
-        return new TextDecoder().decode(await aesDecryptAsync(AESSealedData.fromCombined(bytes), encryptionKey));
+        const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
+        return new TextDecoder().decode(await aesDecryptAsync(sealedData, encryptionKey));
     },
 };

@@ -1,6 +1,6 @@
 import {fromByteArray} from 'base64-js';
 import {randomUUID} from 'expo-crypto';
-import {Directory, File, FileMode, Paths} from 'expo-file-system';
+import {Directory, File, FileMode, Paths, type FileHandle} from 'expo-file-system';
 import {shareAsync} from 'expo-sharing';
 
 import type {FileService, FileWriter} from '@typings/platform/files';
@@ -25,26 +25,33 @@ async function deleteIfPresent(entry: File | Directory) {
     }
 }
 
+async function runWithHandle<Value>(path: string, mode: FileMode, operation: (handle: FileHandle) => Value) {
+    const handle = getPrivateFile(path).open(mode);
+    try {
+        return operation(handle);
+    } finally {
+        handle.close();
+    }
+}
+
 async function createWriter(path: string): Promise<FileWriter> {
     // `move` changes the URI of its File object, so each step creates its own object.
     const partialPath = `${path}.${randomUUID()}.partial`;
     getPrivateFile(partialPath).create({intermediates: true});
 
     return {
-        write: async (bytes) => getPrivateFile(partialPath).write(bytes, {append: true}),
+        // On a full iPhone, `File.write` with `append` raises an Objective-C exception. A handle throws an error.
+        write: (bytes) => runWithHandle(partialPath, FileMode.Append, (handle) => handle.writeBytes(bytes)),
         commit: () => getPrivateFile(partialPath).move(getPrivateFile(path), {overwrite: true}),
         discard: () => deleteIfPresent(getPrivateFile(partialPath)),
     };
 }
 
-async function readBase64(path: string, begin: number, end: number) {
-    const handle = getPrivateFile(path).open(FileMode.ReadOnly);
-    try {
+function readBase64(path: string, begin: number, end: number) {
+    return runWithHandle(path, FileMode.ReadOnly, (handle) => {
         handle.offset = begin;
         return fromByteArray(handle.readBytes(end - begin));
-    } finally {
-        handle.close();
-    }
+    });
 }
 
 export const files: FileService = {

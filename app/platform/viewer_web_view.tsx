@@ -13,6 +13,9 @@ const PAGE_URL = 'https://viewer.invalid/';
 // The library opens a URL outside this list in another app, so every URL must reach onShouldStartLoadWithRequest.
 const ALL_ORIGINS = ['*'];
 
+/** Android otherwise applies the system font size to the page, which misaligns the text layer and the PDF. */
+const TEXT_ZOOM_PERCENT = 100;
+
 async function loadPageSource() {
     const {localUri, uri} = await Asset.fromModule(viewerAsset).downloadAsync();
     return {html: await new File(localUri ?? uri).text(), baseUrl: PAGE_URL};
@@ -37,6 +40,7 @@ export function ViewerWebView({ref, onEvent}: ViewerWebViewProps) {
             onShouldStartLoadWithRequest={({url}) => url === PAGE_URL}
             allowsLinkPreview={false}
             setSupportMultipleWindows={false}
+            textZoom={TEXT_ZOOM_PERCENT}
             onMessage={({nativeEvent}) => onEvent(JSON.parse(nativeEvent.data))}
             onError={({nativeEvent}) => reportFailure(nativeEvent.description)}
             onContentProcessDidTerminate={() => reportFailure('the content process ended')}

@@ -1,9 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {outboxAdapter} from '@store/outbox';
+import {isTransientError} from '@utils/errors';
 
 import type {RootState} from '@store/create_store';
-import type {OutboxItem, OutboxItemOfKind} from '@typings/outbox';
+import type {OutboxItem, OutboxItemOfKind, VersionedOutboxItem} from '@typings/outbox';
 
 export const {selectAll: selectOutboxItems} = outboxAdapter.getSelectors((state: RootState) => state.outbox);
 
@@ -22,18 +23,30 @@ export function getItemDocumentId({payload}: OutboxItem) {
     return 'documentId' in payload ? payload.documentId : undefined;
 }
 
-/** Items of one document are sent in order. A failed item blocks only a task action, and only if it is one itself. */
+export function isVersionedItem(item: OutboxItem): item is VersionedOutboxItem {
+    return item.kind === 'taskAction' || item.kind === 'fileReplacement';
+}
+
+/**
+ * Only a refusal proves that no attempt was applied. After any other failure, the server may hold a response for the
+ * item's Idempotency-Key, and would return it without applying an edit.
+ */
+export function isEditableItem({state, error}: OutboxItem) {
+    return state === 'failed' && error !== undefined && !isTransientError(error);
+}
+
+/** Items of one document are sent in order. A failed item blocks only a versioned item, and only if it is one too. */
 export const selectSendableItems = createSelector(selectOutboxItems, (items) => {
     const busyQueueIds = new Set<string>();
-    const queueIdsWithFailedAction = new Set<string>();
+    const blockedQueueIds = new Set<string>();
     const sendableItems: OutboxItem[] = [];
 
     for (const item of items) {
         const queueId = getItemDocumentId(item) ?? item.id;
-        if (item.kind === 'taskAction' && item.state === 'failed') {
-            queueIdsWithFailedAction.add(queueId);
+        if (isVersionedItem(item) && item.state === 'failed') {
+            blockedQueueIds.add(queueId);
         }
-        if (item.state === 'failed' || (item.kind === 'taskAction' && queueIdsWithFailedAction.has(queueId))) {
+        if (item.state === 'failed' || (isVersionedItem(item) && blockedQueueIds.has(queueId))) {
             continue;
         }
         if (item.state === 'pending' && !busyQueueIds.has(queueId)) {
@@ -49,9 +62,18 @@ export function isDecision(item: OutboxItem): item is OutboxItemOfKind<'taskActi
     return item.kind === 'taskAction' && item.payload.action !== 'supplement';
 }
 
+export function selectVersionedItems(state: RootState, documentId: string) {
+    return selectOutboxItems(state).filter(isVersionedItem).filter((item) => item.payload.documentId === documentId);
+}
+
 /** Returns the queued or failed decision on a document. */
 export function selectQueuedDecision(state: RootState, documentId: string) {
-    return selectOutboxItems(state).filter(isDecision).find((item) => item.payload.documentId === documentId);
+    return selectVersionedItems(state, documentId).find(isDecision);
+}
+
+/** Returns the queued or failed replacement of a document's main file. */
+export function selectQueuedFileReplacement(state: RootState, documentId: string) {
+    return selectVersionedItems(state, documentId).find((item) => item.kind === 'fileReplacement');
 }
 
 export const selectWriteReceipts = (state: RootState) => state.outbox.receipts;

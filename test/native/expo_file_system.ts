@@ -5,7 +5,7 @@ const contentsByUri = new Map();
 
 export const Paths = {document: 'file:///documents', cache: 'file:///cache', availableDiskSpace: 10 ** 10};
 
-export const FileMode = {ReadOnly: 'r'};
+export const FileMode = {ReadOnly: 'r', Append: 'wa'};
 
 function storeContent(uri, content) {
     contentsByUri.set(uri, content);
@@ -60,16 +60,18 @@ export class File extends Entry {
         storeContent(this.uri, Buffer.alloc(0));
     }
 
-    write(bytes, {append = false} = {}) {
-        storeContent(this.uri, Buffer.concat(append ? [contentsByUri.get(this.uri), bytes] : [bytes]));
-    }
-
-    open() {
+    open(mode) {
         const content = contentsByUri.get(this.uri);
         return {
             offset: 0,
             readBytes(length) {
                 return content.subarray(this.offset, this.offset + length);
+            },
+            writeBytes: (bytes) => {
+                if (bytes.length > Paths.availableDiskSpace) {
+                    throw new Error(`${bytes.length} bytes exceed the free space`);
+                }
+                storeContent(this.uri, Buffer.concat(mode === FileMode.Append ? [content, bytes] : [bytes]));
             },
             close: jest.fn(),
         };

@@ -9,6 +9,10 @@ import type {OutboxFile, OutboxItem} from '@typings/outbox';
 
 const OUTBOX_DIRECTORY = 'outbox';
 
+export function getOutboxFilePath(fileName: string) {
+    return `${OUTBOX_DIRECTORY}/${fileName}`;
+}
+
 export function getFilePaths({files = []}: {files?: OutboxFile[]}) {
     return files.map((file) => file.path);
 }
@@ -35,7 +39,7 @@ export function deleteUnusedFiles(owner: User, paths: string[]): AppThunk {
  */
 export function deleteOrphanedFiles(): AppThunk {
     return async (_dispatch, _getState, {rows, services: {files}}) => {
-        const paths = (await files.listDirectory(OUTBOX_DIRECTORY)).map((name) => `${OUTBOX_DIRECTORY}/${name}`);
+        const paths = (await files.listDirectory(OUTBOX_DIRECTORY)).map(getOutboxFilePath);
         if (paths.length > 0) {
             const items = await rows.readRowsOfAllOwners('outbox');
             const drafts = await rows.readRowsOfAllOwners('draft');

@@ -1,6 +1,8 @@
 import {MAX_FILE_BYTES} from '@contract/limits';
 import {logError} from '@utils/logger';
 
+import {getOutboxFilePath} from './outbox_files';
+
 import type {AppThunk} from '@store/create_store';
 import type {NamedOutboxFile} from '@typings/outbox';
 import type {Result} from '@typings/result';
@@ -19,7 +21,7 @@ export function pickOutboxFile(): AppThunk<Result<NamedOutboxFile | null>> {
                 await services.files.deleteTemporaryFile(uri);
                 return {error: {code: byteCount === 0 ? 'file_empty' : 'file_too_large'}};
             }
-            const path = `outbox/${services.generateId()}`;
+            const path = getOutboxFilePath(services.generateId());
             await services.files.importFile(uri, path);
             return {data: {path, mimeType: mimeType || 'application/octet-stream', name, byteCount}};
         } catch (cause) {

@@ -2,6 +2,8 @@ import {MAX_PAGE_BYTES} from '@contract/limits';
 import {mapPreviewToPhoto, type ImageOutline} from '@utils/camera_coordinates';
 import {logError} from '@utils/logger';
 
+import {getOutboxFilePath} from './outbox_files';
+
 import type {AppThunk} from '@store/create_store';
 import type {ScanPage} from '@typings/outbox';
 import type {Services} from '@typings/platform/services';
@@ -34,13 +36,13 @@ async function compressPage({images, files}: Services, photoUri: string) {
 export function saveScanPage(photoUri: string, outline?: ImageOutline & DetectedPage): AppThunk<Result<ScanPage>> {
     return async (_dispatch, _getState, {services}) => {
         try {
-            const image = await compressPage(services, photoUri);
-            await services.files.deleteTemporaryFile(photoUri);
+            const deletePhoto = () => services.files.deleteTemporaryFile(photoUri);
+            const image = await compressPage(services, photoUri).finally(deletePhoto);
             if (!image) {
                 return {error: {code: 'page_too_large'}};
             }
             const {uri, ...size} = image;
-            const file = {path: `outbox/${services.generateId()}.jpg`, mimeType: 'image/jpeg'};
+            const file = {path: getOutboxFilePath(`${services.generateId()}.jpg`), mimeType: 'image/jpeg'};
             await services.files.importFile(uri, file.path);
 
             const corners = outline ? mapPreviewToPhoto(outline, size) : null;

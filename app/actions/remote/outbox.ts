@@ -8,6 +8,7 @@ import {selectDisconnectCount} from '@selectors/device';
 import {
     getItemDocumentId,
     isDecision,
+    isVersionedItem,
     selectOutboxItem,
     selectSendingItems,
     selectVersionAfterOwnWrites,
@@ -18,7 +19,7 @@ import {logError} from '@utils/logger';
 
 import type {AppThunk, RootState} from '@store/create_store';
 import type {User} from '@typings/api';
-import type {OutboxItem, OutboxResponse} from '@typings/outbox';
+import type {OutboxItem, OutboxResponse, VersionedOutboxItem} from '@typings/outbox';
 import type {AppError} from '@typings/result';
 
 export const FIRST_RETRY_DELAY_MS = 5_000;
@@ -27,10 +28,7 @@ export const LAST_RETRY_DELAY_MS = 1_800_000;
 /** The delay before each of the 5 retries. */
 const RETRY_DELAYS_MS = [FIRST_RETRY_DELAY_MS, 30_000, 120_000, 600_000, LAST_RETRY_DELAY_MS];
 
-function applyOwnWrites(state: RootState, item: OutboxItem): OutboxItem {
-    if (item.kind !== 'taskAction') {
-        return item;
-    }
+function applyOwnWrites<Item extends VersionedOutboxItem>(state: RootState, item: Item): Item {
     const version = selectVersionAfterOwnWrites(state, item.payload.documentId, item.payload.version);
     return {...item, payload: {...item.payload, version}};
 }
@@ -43,9 +41,9 @@ function isCurrentAttempt(state: RootState, sendingItem: OutboxItem) {
 /** Writes the receipt, deletes the row, then the files. After a kill between two steps, the repeat is harmless. */
 function completeItem(owner: User, item: OutboxItem, response: OutboxResponse): AppThunk {
     return async (dispatch, getState, {rows}) => {
-        if (item.kind === 'taskAction' && 'version' in response) {
-            const {documentId, taskId, version: sentVersion} = item.payload;
-            const decidedTaskId = isDecision(item) ? taskId : undefined;
+        if (isVersionedItem(item) && 'version' in response) {
+            const {documentId, version: sentVersion} = item.payload;
+            const decidedTaskId = isDecision(item) ? item.payload.taskId : undefined;
             await dispatch(saveWriteReceipt({documentId, sentVersion, newVersion: response.version, decidedTaskId}));
         }
         await rows.deleteRow(owner, 'outbox', item.id);
@@ -88,7 +86,8 @@ function recordFailure(owner: User, item: OutboxItem, error: AppError, wasDiscon
 /** Makes one attempt. The `sending` state is not stored, so after a crash the item is sent again with the same key. */
 export function sendOutboxItem(owner: User, pendingItem: OutboxItem): AppThunk {
     return async (dispatch, getState, {client}) => {
-        const item = applyOwnWrites(getState(), {...pendingItem, state: 'sending'});
+        const sendingItem: OutboxItem = {...pendingItem, state: 'sending'};
+        const item = isVersionedItem(sendingItem) ? applyOwnWrites(getState(), sendingItem) : sendingItem;
         const disconnectCount = selectDisconnectCount(getState());
         const reportProgress = (fraction: number) => dispatch(outboxProgressChanged({itemId: item.id, fraction}));
 

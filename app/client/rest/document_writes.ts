@@ -1,12 +1,12 @@
 import type {ApiClient} from '../create_client';
 import type {MetadataInput} from '@contract/field-values';
 import type {DocumentWriteResult} from '@typings/api';
-import type {NamedOutboxFile} from '@typings/outbox';
+import type {OutboxItemOfKind} from '@typings/outbox';
+import type {ProgressListener} from '@typings/platform/uploads';
 
 export type DocumentWrite =
     | {action: 'update'; title?: string; type?: string; metadata?: MetadataInput}
     | {action: 'move'; folderId: string}
-    | {action: 'replace_file'; file: NamedOutboxFile}
     | {action: 'withdraw' | 'submit' | 'archive' | 'restore'};
 
 export type DocumentWriteRequest = DocumentWrite & {documentId: string; version: number};
@@ -24,18 +24,24 @@ export function sendDocumentWrite(client: ApiClient, request: DocumentWriteReque
             const body = {version, folderId: request.folderId};
             return client.sendRequest((http) => http.POST('/documents/{id}/move', {params, body}));
         }
-        case 'replace_file':
-            return client.sendUpload<DocumentWriteResult>({
-                path: `/documents/${documentId}/file`,
-                idempotencyKey,
-                fields: {version: String(version), fileName: request.file.name},
-                fileFieldName: 'file',
-                files: [request.file],
-                onProgress: () => undefined,
-            });
         default: {
             const path = `/documents/{id}/${request.action}` as const;
             return client.sendRequest((http) => http.POST(path, {params, body: {version}}));
         }
     }
+}
+
+export function sendFileReplacement(
+    client: ApiClient,
+    {id, payload, files}: OutboxItemOfKind<'fileReplacement'>,
+    onProgress: ProgressListener,
+) {
+    return client.sendUpload<DocumentWriteResult>({
+        path: `/documents/${payload.documentId}/file`,
+        idempotencyKey: id,
+        fields: {version: String(payload.version), fileName: files[0].name},
+        fileFieldName: 'file',
+        files,
+        onProgress,
+    });
 }

@@ -1,12 +1,12 @@
 import {createAction} from '@reduxjs/toolkit';
 
+import {isSameAccount, type CredentialStorage} from '../credential_storage';
 import {sendDownloadRequest} from '../download';
 
 import {api, CURSOR_PAGING, type Page} from './api';
 import {getResourceRequest, type FileIds, type FileResource} from './file_resources';
 
 import type {ApiClient} from '../create_client';
-import type {CredentialStorage} from '../credential_storage';
 import type {BaseQueryApi} from '@reduxjs/toolkit/query';
 import type {FilePage} from '@typings/api';
 import type {Services} from '@typings/platform/services';
@@ -33,7 +33,8 @@ async function getCachedPath(resource: FileResource, {extra, signal, dispatch}: 
         }
     }
 
-    const isCancelled = () => signal.aborted || !credentialStorage.getCredentials();
+    const ownerCredentials = credentialStorage.getCredentials();
+    const isCancelled = () => signal.aborted || !isSameAccount(credentialStorage.getCredentials(), ownerCredentials);
     const download = {...request, isCancelled, onProgress};
     return client.sendWithAccessToken((connection) => sendDownloadRequest(services, connection, download));
 }

@@ -3,8 +3,7 @@ import {IMAGE_CORNERS, shiftCorners} from '@utils/geometry';
 import type {ApiClient} from '../create_client';
 import type {CreatedDocument} from '@typings/api';
 import type {NewDocumentPayload, OutboxItemOfKind, ScanPage} from '@typings/outbox';
-
-type ProgressListener = (fraction: number) => void;
+import type {ProgressListener} from '@typings/platform/uploads';
 
 function serializePayload({type, title, metadata}: NewDocumentPayload) {
     return {type, title, metadata: JSON.stringify(metadata)};

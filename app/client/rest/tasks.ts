@@ -5,6 +5,7 @@ import {api, callApi} from './api';
 import type {ApiClient} from '../create_client';
 import type {DocumentWriteResult, InboxTask} from '@typings/api';
 import type {OutboxItemOfKind} from '@typings/outbox';
+import type {ProgressListener} from '@typings/platform/uploads';
 
 export const tasksApi = api.injectEndpoints({
     endpoints: (build) => ({
@@ -35,7 +36,7 @@ export const {useGetInboxQuery} = tasksApi;
 export function sendTaskAction(
     client: ApiClient,
     {id, payload, files}: OutboxItemOfKind<'taskAction'>,
-    onProgress: (fraction: number) => void,
+    onProgress: ProgressListener,
 ) {
     const params = {path: {id: payload.documentId, taskId: payload.taskId}, header: {'Idempotency-Key': id}};
     const {version} = payload;
