@@ -35,6 +35,8 @@ export interface CompletionRequest {
 export interface LanguageModel {
   name: string;
   contextTokenCount: number;
+  /** The delay before each retry of a transient fault. */
+  retryDelaysMs: number[];
   /** Makes one attempt. Throws `ModelError`, also when `signal` aborts. */
   generateText(request: CompletionRequest, signal?: AbortSignal): Promise<string>;
   /** Throws `ModelError` unless the server answers and has the model. It generates no text. */
@@ -42,6 +44,7 @@ export interface LanguageModel {
 }
 
 const CHECK_TIMEOUT_MS = 5000;
+const RETRY_DELAYS_MS = [2000, 10_000];
 const CONTEXT_SIZE_STEP = 1024;
 
 /** llama.cpp sends the type `exceed_context_size_error`; vLLM and Ollama name the context length. */
@@ -154,6 +157,7 @@ export function createLanguageModel(
   return {
     name,
     contextTokenCount: config.AI_CONTEXT_TOKENS,
+    retryDelaysMs: RETRY_DELAYS_MS,
     async generateText(request, signal) {
       const options = { method: 'POST', body: JSON.stringify(buildCompletionBody(name, request)) };
       const bodyText = await sendRequest('/v1/chat/completions', options, config.AI_TIMEOUT_SECONDS * 1000, signal);
