@@ -1,10 +1,11 @@
 import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
+import {createStylesHook} from '@context/theme';
+
 import {AppText} from './app_text';
 import {FormScrollView} from './form_scroll_view';
 import {Logo} from './logo';
-import {createStylesHook} from '@context/theme';
 
 import type {ReactNode} from 'react';
 

@@ -22,7 +22,11 @@ function SampleScreen() {
     const [text, setText] = useState('');
     return (
         <>
-            <TextInput aria-label='Reason' value={text} onChangeText={setText}/>
+            <TextInput
+                aria-label='Reason'
+                value={text}
+                onChangeText={setText}
+            />
             <SecurityGroup/>
             <NotificationOverlay/>
         </>
@@ -79,7 +83,7 @@ describe('app lock', () => {
     it('should be locked after a restart', async () => {
         const context = await renderWithOwnLock();
 
-        const {store} = await act(() => restartApp(context));
+        const store = await act(() => restartApp(context));
 
         expect(selectIsAppLocked(store.getState())).toBe(true);
     });
@@ -149,7 +153,7 @@ describe('app lock', () => {
         expect(screen.getByText(/needs a passcode/)).toBeOnTheScreen();
     });
 
-    it("should turn the user's own lock off when the passcode was removed", async () => {
+    it('should turn the user\'s own lock off when the passcode was removed', async () => {
         const {services} = await renderWithOwnLock();
         getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
 
@@ -182,7 +186,7 @@ describe('screen protection', () => {
         expect(windowState.isCaptureBlocked).toBe(blockScreenCapture);
     });
 
-    it("should use the platform's app switcher protection with the app lock", async () => {
+    it('should use the platform\'s app switcher protection with the app lock', async () => {
         await renderApp({requireAppLock: true});
 
         expect(windowState).toEqual(Platform.select({

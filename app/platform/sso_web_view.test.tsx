@@ -89,7 +89,7 @@ describe('SignInSsoScreen on the native web view', () => {
     });
 
     it('should send the verifier of the new challenge after a retry', async () => {
-        const {server} = await renderSsoScreen({'POST /auth/start': {method: 'sso', url: 'https://login.example.test'}});
+        const {server} = await renderSsoScreen({'POST /auth/start': {method: 'sso', url: 'https://example.test'}});
         await emitEvent('error');
 
         await fireEventAsync.press(screen.getByRole('button', {name: 'Retry'}));
@@ -110,7 +110,7 @@ describe('SignInSsoScreen on the native web view', () => {
         expect(onNavigate).toHaveBeenCalledWith({type: 'GO_BACK'});
     });
 
-    it("should clear the provider's cookies when the web view closes", async () => {
+    it('should clear the provider\'s cookies when the web view closes', async () => {
         await renderSsoScreen();
         NativeModules.Networking.clearCookies.mockClear();
 

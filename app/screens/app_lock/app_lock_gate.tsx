@@ -29,7 +29,11 @@ export function AppLockGate({children}: PropsWithChildren) {
 
     return (
         <>
-            <View aria-hidden={isHidden} collapsable={false} style={[styles.content, isHidden && styles.hidden]}>
+            <View
+                aria-hidden={isHidden}
+                collapsable={false}
+                style={[styles.content, isHidden && styles.hidden]}
+            >
                 {children}
             </View>
             {isHidden && (

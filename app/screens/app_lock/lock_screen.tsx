@@ -1,7 +1,6 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {BackHandler, Keyboard} from 'react-native';
+import {Keyboard} from 'react-native';
 
 import {unlockApp} from '@actions/local/app_lock';
 import {Button} from '@components/button';
@@ -9,10 +8,11 @@ import {ErrorNotice} from '@components/error_notice';
 import {SignInLayout} from '@components/sign_in_layout';
 import {SignOutControl} from '@components/sign_out_control';
 import {useAppDispatch, useAppSelector} from '@hooks/store';
-import {useHardwareBack} from '@hooks/use_hardware_back';
 import {useSubmit} from '@hooks/use_submit';
 import {defineMessages} from '@i18n/define_messages';
 import {selectIsForeground} from '@selectors/device';
+
+import {LockWindow} from './lock_window';
 
 import type {AppError} from '@typings/result';
 
@@ -40,20 +40,26 @@ export function LockScreen() {
         }
     }, [isForeground]);
 
-    // The back button would otherwise close the hidden screens.
-    useHardwareBack(() => BackHandler.exitApp());
-
     return (
-        <BottomSheetModalProvider>
-            <SignInLayout title={intl.formatMessage(messages.title)} description={intl.formatMessage(messages.description)}>
+        <LockWindow>
+            <SignInLayout
+                title={intl.formatMessage(messages.title)}
+                description={intl.formatMessage(messages.description)}
+            >
                 <ErrorNotice error={error}/>
-                <Button label={intl.formatMessage(messages.unlock)} onPress={requestUnlock} testID='app_lock.unlock.button'/>
-                <SignOutControl
-                    renderButton={(buttonProps) => (
-                        <Button {...buttonProps} variant='link'/>
-                    )}
+                <Button
+                    label={intl.formatMessage(messages.unlock)}
+                    onPress={requestUnlock}
+                    testID='app_lock.unlock.button'
+                />
+                <SignOutControl renderButton={(buttonProps) => (
+                    <Button
+                        {...buttonProps}
+                        variant='link'
+                    />
+                )}
                 />
             </SignInLayout>
-        </BottomSheetModalProvider>
+        </LockWindow>
     );
 }

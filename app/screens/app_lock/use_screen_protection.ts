@@ -12,7 +12,7 @@ export function useScreenProtection({isCaptureBlocked, isHiddenInAppSwitcher}: S
     const {deviceSecurity} = useServices();
     const isForeground = useAppSelector(selectIsForeground);
     const applyProtection = useEffectEvent((protection: ScreenProtection) => {
-        deviceSecurity.setScreenProtection(protection).catch((cause) => logError('protecting the screen failed', cause));
+        deviceSecurity.setScreenProtection(protection).catch((cause) => logError('screen protection failed', cause));
     });
 
     // The call fails without a visible window, so it is repeated on each return to the foreground.

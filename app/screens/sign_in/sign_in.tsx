@@ -4,14 +4,13 @@ import {useIntl} from 'react-intl';
 import {startSignIn} from '@actions/remote/session';
 import {Button} from '@components/button';
 import {ErrorNotice} from '@components/error_notice';
+import {SignInLayout} from '@components/sign_in_layout';
 import {TextField} from '@components/text_field';
 import {isValidEmail, isValidHost, normalizeEmail, normalizeHost} from '@contract/sign-in-input';
 import {useAppDispatch, useAppSelector} from '@hooks/store';
 import {useSubmit} from '@hooks/use_submit';
 import {commonMessages} from '@i18n/common_messages';
 import {defineMessages} from '@i18n/define_messages';
-
-import {SignInLayout} from '@components/sign_in_layout';
 
 import type {RootScreenProps} from '@typings/navigation';
 import type {AppError} from '@typings/result';

@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {startSignIn, verifySignIn} from '@actions/remote/session';
 import {Button} from '@components/button';
 import {ErrorNotice} from '@components/error_notice';
+import {SignInLayout} from '@components/sign_in_layout';
 import {TextField} from '@components/text_field';
 import {SIGN_IN_CODE_LENGTH} from '@contract/limits';
 import {useAppDispatch} from '@hooks/store';
@@ -11,7 +12,6 @@ import {useSubmit} from '@hooks/use_submit';
 import {defineMessages} from '@i18n/define_messages';
 
 import {ResendButton} from './components/resend_button';
-import {SignInLayout} from '@components/sign_in_layout';
 
 import type {RootScreenProps} from '@typings/navigation';
 import type {AppError} from '@typings/result';

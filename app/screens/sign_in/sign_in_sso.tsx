@@ -52,19 +52,40 @@ export function SignInSsoScreen({navigation, route}: RootScreenProps<'SignInSso'
         }
         if (error) {
             return (
-                <EmptyState icon='shield-alert-outline' title={intl.formatMessage(messages.failure)} description={formatError(intl, error)}>
-                    <Button label={intl.formatMessage(commonMessages.retry)} icon='refresh' variant='tinted' onPress={restartSignIn}/>
-                    <Button label={intl.formatMessage(commonMessages.cancel)} variant='link' onPress={navigation.goBack}/>
+                <EmptyState
+                    icon='shield-alert-outline'
+                    title={intl.formatMessage(messages.failure)}
+                    description={formatError(intl, error)}
+                >
+                    <Button
+                        label={intl.formatMessage(commonMessages.retry)}
+                        icon='refresh'
+                        variant='tinted'
+                        onPress={restartSignIn}
+                    />
+                    <Button
+                        label={intl.formatMessage(commonMessages.cancel)}
+                        variant='link'
+                        onPress={navigation.goBack}
+                    />
                 </EmptyState>
             );
         }
         return (
-            <ProviderPage url={url} onReturn={submitResult} onError={() => setError({code: 'sso_provider_unavailable'})}/>
+            <ProviderPage
+                url={url}
+                onReturn={submitResult}
+                onError={() => setError({code: 'sso_provider_unavailable'})}
+            />
         );
     }
 
     return (
-        <Screen title={intl.formatMessage(messages.title)} onBack={navigation.goBack} testID='sign_in_sso.screen'>
+        <Screen
+            title={intl.formatMessage(messages.title)}
+            onBack={navigation.goBack}
+            testID='sign_in_sso.screen'
+        >
             {renderContent()}
         </Screen>
     );

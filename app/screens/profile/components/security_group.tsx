@@ -34,8 +34,19 @@ export function SecurityGroup() {
     });
 
     return (
-        <SettingsGroup title={intl.formatMessage(messages.title)} footer={isCaptureBlocked ? intl.formatMessage(messages.captureBlocked) : undefined}>
-            <SettingsSwitchRow icon='lock-outline' label={intl.formatMessage(messages.appLock)} description={intl.formatMessage(isRequired ? messages.required : messages.description)} isOn={isEnabled} isDisabled={isRequired} onChange={changeAppLock} testID='profile.app_lock.row'/>
+        <SettingsGroup
+            title={intl.formatMessage(messages.title)}
+            footer={isCaptureBlocked ? intl.formatMessage(messages.captureBlocked) : undefined}
+        >
+            <SettingsSwitchRow
+                icon='lock-outline'
+                label={intl.formatMessage(messages.appLock)}
+                description={intl.formatMessage(isRequired ? messages.required : messages.description)}
+                isOn={isEnabled}
+                isDisabled={isRequired}
+                onChange={changeAppLock}
+                testID='profile.app_lock.row'
+            />
         </SettingsGroup>
     );
 }

@@ -25,9 +25,21 @@ export function ProviderPage(props: Props) {
 
     // The iOS web view avoids the keyboard by itself.
     return (
-        <KeyboardAvoidingView behavior='padding' automaticOffset={true} enabled={Platform.OS === 'android'} style={styles.page}>
-            <SafeAreaView edges={['bottom']} style={styles.page}>
-                <SsoWebView {...props} returnUrl={SSO_RETURN_URLS.app} onLoad={() => setIsLoaded(true)}/>
+        <KeyboardAvoidingView
+            behavior='padding'
+            automaticOffset={true}
+            enabled={Platform.OS === 'android'}
+            style={styles.page}
+        >
+            <SafeAreaView
+                edges={['bottom']}
+                style={styles.page}
+            >
+                <SsoWebView
+                    {...props}
+                    returnUrl={SSO_RETURN_URLS.app}
+                    onLoad={() => setIsLoaded(true)}
+                />
                 {!isLoaded && <View style={[StyleSheet.absoluteFill, styles.overlay]}><Spinner/></View>}
             </SafeAreaView>
         </KeyboardAvoidingView>
