@@ -6,6 +6,7 @@ import { ApiError } from '../errors.ts';
 import type { Session } from '../models/session.ts';
 import type { User } from '../models/user.ts';
 import type { ServerContext } from '../services.ts';
+import { limitLargeUploads } from './limit-large-uploads.ts';
 import { deleteTemporaryFiles, receiveFiles, type MultipartOptions } from './multipart.ts';
 import { parseInput } from './parse-input.ts';
 
@@ -75,7 +76,7 @@ export function defineRoute<Access extends AccessLevel, Params, Query, Body, Res
     const session = await authorizeRequest(request, contract.access);
     const filePaths = contract.multipart ? await receiveFiles(request, response, contract.multipart) : [];
     try {
-      return await handle({
+      const input = {
         params: contract.params && parseInput(contract.params, request.params, 'params'),
         query: contract.query && parseInput(contract.query, request.query, 'query'),
         body: contract.body && parseInput(contract.body, request.body, 'body'),
@@ -86,7 +87,8 @@ export function defineRoute<Access extends AccessLevel, Params, Query, Body, Res
         context,
         request,
         response,
-      } as HandlerInput<Access, Params, Query, Body>);
+      } as HandlerInput<Access, Params, Query, Body>;
+      return await limitLargeUploads(filePaths, () => handle(input));
     } finally {
       await deleteTemporaryFiles(filePaths);
     }
