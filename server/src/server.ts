@@ -20,6 +20,9 @@ import { routes } from './routes.ts';
 import type { Services } from './services.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
+/** Allows the largest upload at 128 kbit/s. Node's default of 5 minutes also ends an upload that makes progress. */
+const REQUEST_TIMEOUT_MS = 120 * 60_000;
+const SOCKET_IDLE_TIMEOUT_MS = 5 * 60_000;
 
 export interface RunningServer {
   port: number;
@@ -39,7 +42,8 @@ export async function startServer(
 
   const servedRoutes = config.PROCESS_ROLE === 'worker' ? [healthRoute] : routes;
   const { trackedRoutes, waitForRunningRequests } = trackRunningRequests(servedRoutes);
-  const httpServer = createServer(createExpressApp(trackedRoutes, context, extensionRouter));
+  const app = createExpressApp(trackedRoutes, context, extensionRouter);
+  const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, app).setTimeout(SOCKET_IDLE_TIMEOUT_MS);
   const socketServer =
     config.PROCESS_ROLE === 'worker'
       ? undefined
