@@ -18,7 +18,8 @@ const FILTER = {
 /** Answers the first request with `firstFilters` and each later one with `laterFilters`. */
 function renderFilters(firstFilters, laterFilters = firstFilters) {
     const getFilters = jest.fn(() => buildPage(laterFilters)).mockImplementationOnce(() => buildPage(firstFilters));
-    return renderWithProviders(FiltersScreen, {routes: {'GET /filters': getFilters, 'DELETE /filters/:id': {}}});
+    const routes = {'GET /filters': getFilters, 'DELETE /filters/:id': undefined};
+    return renderWithProviders(FiltersScreen, {routes});
 }
 
 describe('FiltersScreen', () => {
