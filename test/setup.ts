@@ -1,16 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 import './hermes_globals';
 
-import {configure} from '@testing-library/react-native';
+import {cleanupAsync, configure} from '@testing-library/react-native/pure';
 import {setUpTests} from 'react-native-reanimated';
-
-import {wrapAnimationsInAct} from './animations';
 
 jest.mock('react-native-worklets', () => ({
     ...require('react-native-worklets/src/mock'),
-    runOnJS: (callback) => (
-        require('react-native-worklets/src/mock').runOnJS(require('./animations').wrapInAct(callback))
-    ),
     createSynchronizable: (value) => ({getBlocking: () => value, setBlocking: (newValue) => (value = newValue)}),
 }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
@@ -27,8 +22,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 setUpTests();
-wrapAnimationsInAct();
 configure({asyncUtilTimeout: 10_000});
+
+// The library's own cleanup first yields to the event loop, where running animations update state outside `act`.
+afterEach(cleanupAsync);
 
 // Two library warnings that every screen test would print: a deprecation, and the absence of native views.
 const IGNORED_WARNING = /^(InteractionManager has been deprecated|Couldn't find the scrollable node handle)/;
