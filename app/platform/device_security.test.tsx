@@ -8,7 +8,7 @@ import {presentNotification} from '@actions/local/notifications';
 import {signOut} from '@actions/remote/session';
 import {NotificationOverlay} from '@navigation/notification_overlay';
 import {SecurityGroup} from '@screens/profile/components/security_group';
-import {selectIsAppLocked} from '@selectors/app_lock';
+import {selectIsAppLocked, selectIsAppLockEnabled} from '@selectors/app_lock';
 import {selectCurrentUser} from '@selectors/session';
 import {buildNotification, buildUser} from '@test/factories';
 import {authenticateAsync, getEnrolledLevelAsync, SecurityLevel} from '@test/native/expo_local_authentication';
@@ -154,20 +154,20 @@ describe('app lock', () => {
     });
 
     it('should turn the user\'s own lock off when the passcode was removed', async () => {
-        const {services} = await renderWithOwnLock();
+        const {services, store} = await renderWithOwnLock();
         getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
 
         await returnFromBackground(services, 60_000);
 
-        expect(screen.getByRole('switch', {name: 'App lock'})).not.toBeChecked();
+        expect(selectIsAppLockEnabled(store.getState())).toBe(false);
     });
 
     it('should stay on when the prompt to turn it off is cancelled', async () => {
-        await renderWithOwnLock();
+        const {store} = await renderWithOwnLock();
 
         await fireEventAsync.press(screen.getByTestId('profile.app_lock.row'));
 
-        expect(screen.getByRole('switch', {name: 'App lock'})).toBeChecked();
+        expect(selectIsAppLockEnabled(store.getState())).toBe(true);
     });
 
     it('should sign out without an unlock', async () => {
