@@ -4,6 +4,9 @@ import { createServices } from './adapters/create-services.ts';
 import { ConfigError, parseConfig } from './config.ts';
 import { startServer, waitForShutdownSignal } from './server.ts';
 
+/** The job runner cannot stop during a database outage. Other workers resume the jobs of a process that just exits. */
+const EXIT_TIMEOUT_MS = 25_000;
+
 try {
   const config = parseConfig(process.env);
   const services = createServices(config);
@@ -11,6 +14,10 @@ try {
   services.logger.info({ host: config.HOST, port: server.port, role: config.PROCESS_ROLE }, 'server started');
 
   await waitForShutdownSignal();
+  setTimeout(() => {
+    services.logger.error(`the server did not stop within ${EXIT_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, EXIT_TIMEOUT_MS).unref();
   await server.stop();
 } catch (error) {
   if (error instanceof ConfigError) {

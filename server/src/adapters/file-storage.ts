@@ -1,5 +1,8 @@
 import type { Readable } from 'node:stream';
 
+/** The storage service is unreachable or failing, so the same call can succeed later. */
+export class StorageUnavailableError extends Error {}
+
 export interface StorageEntry {
   key: string;
   modifiedAt: Date;

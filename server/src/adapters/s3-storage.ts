@@ -3,9 +3,20 @@ import { Readable } from 'node:stream';
 import { S3mini } from 's3mini';
 
 import type { S3Config } from '../config.ts';
-import type { FileStorage } from './file-storage.ts';
+import { StorageUnavailableError, type FileStorage } from './file-storage.ts';
 
 const LIST_PAGE_SIZE = 1000;
+
+const sendS3Request: typeof fetch = async (url, options) => {
+  const response = await fetch(url, options).catch((error: Error) => {
+    throw new StorageUnavailableError(`the request to S3_BUCKET_URL failed: ${error.cause ?? error.message}`);
+  });
+  if (response.status >= 500) {
+    await response.body?.cancel();
+    throw new StorageUnavailableError(`S3_BUCKET_URL responded with status ${response.status}`);
+  }
+  return response;
+};
 
 /** Stores each file as one object at the top level of the bucket. */
 export function createS3Storage(config: S3Config): FileStorage {
@@ -14,6 +25,7 @@ export function createS3Storage(config: S3Config): FileStorage {
     region: config.S3_REGION,
     accessKeyId: config.S3_ACCESS_KEY_ID,
     secretAccessKey: config.S3_SECRET_ACCESS_KEY,
+    fetch: sendS3Request,
   });
 
   return {

@@ -25,9 +25,10 @@ function startWorkerPool(jobs: Job[], context: ServerContext): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule, maxAttempts = MAX_PERIODIC_JOB_ATTEMPTS }) =>
     schedule ? [{ task: name, match: schedule, options: { jobKey: name, maxAttempts } }] : [],
   );
-  const events = createQueueEvents(scheduleJobLookups).on('pool:create', ({ workerPool }) => {
-    context.logger.info({ workerId: workerPool.id }, 'worker pool started');
-  });
+  const events = createQueueEvents(scheduleJobLookups)
+    .on('pool:create', ({ workerPool }) => context.logger.info({ workerId: workerPool.id }, 'worker pool started'))
+    // A pool caches the failure of its first job lookup and would never run a job, so it is stopped and replaced.
+    .once('worker:getJob:error', ({ worker }) => void worker.workerPool.gracefulShutdown());
   return run({
     ...getRunnerOptions(jobs, context),
     concurrency: JOB_CONCURRENCY,
