@@ -1,54 +1,18 @@
-import { createHash, randomUUID } from 'node:crypto';
-
 import { addMinutes } from 'date-fns';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startFakeIdentityProvider } from '../../../../dev/sso/fake-identity-provider.ts';
-import { createAnonymousClient, createClient, createTokenClient } from '../../../../test/client.ts';
+import { createAnonymousClient, createTokenClient } from '../../../../test/client.ts';
 import { createEnvironment, createUser } from '../../../../test/factories.ts';
 import { runJobs, testServer } from '../../../../test/server.ts';
-import { checkProviderConnection } from '../../../adapters/identity-provider.ts';
-import { runTransaction } from '../../../database/connection.ts';
+import { CODE_VERIFIER, createSsoUser, enableSso, postStart, provider, startProvider } from '../../../../test/sso.ts';
 import { AuditEvent } from '../../../models/audit-event.ts';
-import { SsoConfiguration } from '../../../models/sso-configuration.ts';
 import { generateToken } from '../generate-token.ts';
-import {
-  buildProviderSettings,
-  configureSso,
-  decryptProviderSettings,
-  removeSso,
-  ssoInputSchema,
-} from './configure-sso.ts';
 
-const CODE_VERIFIER = generateToken();
-const CODE_CHALLENGE = createHash('sha256').update(CODE_VERIFIER).digest('base64url');
-
-let provider;
-
-beforeAll(async () => {
+beforeAll(() => {
   testServer.context.logger.level = 'silent';
-  provider = await startFakeIdentityProvider(testServer.url);
-  return provider.stop;
+  return startProvider();
 });
-
-function enableSso(environment, overrides = {}) {
-  const input = { ...provider.ssoInput, ...overrides };
-  return runTransaction((transaction) =>
-    configureSso(environment, input, testServer.context.config.SECRET_KEY, transaction),
-  );
-}
-
-async function createSsoUser(userOverrides = {}, ssoOverrides = {}) {
-  const user = await createUser(await createEnvironment(), userOverrides);
-  await enableSso(user.environment, ssoOverrides);
-  return user;
-}
-
-function postStart({ environment, email }, body = {}) {
-  return createAnonymousClient()
-    .post('/auth/start')
-    .send({ host: environment.host, email, codeChallenge: CODE_CHALLENGE, ...body });
-}
 
 function postVerify({ environment }, body) {
   return createAnonymousClient()
@@ -56,15 +20,8 @@ function postVerify({ environment }, body) {
     .send({ host: environment.host, codeVerifier: CODE_VERIFIER, ...body });
 }
 
-async function getRedirectUrl(url, options = {}) {
-  const response = await fetch(url, { redirect: 'manual', ...options });
-  return new URL(response.headers.get('Location'), url);
-}
-
-/** Submits the provider's login page and returns the callback URL without requesting it. */
 async function submitLogin(user, form = { email: user.email }, startBody = {}) {
-  const loginUrl = await getRedirectUrl((await postStart(user, startBody)).body.url);
-  return getRedirectUrl(await getRedirectUrl(loginUrl, { method: 'POST', body: new URLSearchParams(form) }));
+  return submitLoginPage((await postStart(user, startBody)).body.url, form);
 }
 
 async function getCallbackResult(callbackUrl) {
@@ -263,72 +220,5 @@ describe('POST /auth/verify', () => {
     await enableSso(user.environment);
 
     expect((await postVerify(user, { email: user.email, code })).body.code).toBe('sso_required');
-  });
-});
-
-describe('configureSso', () => {
-  it('stores no plain client secret', async () => {
-    const { environmentId } = await createSsoUser();
-
-    const rows = [
-      await SsoConfiguration.findByPk(environmentId),
-      await AuditEvent.findAll({ where: { environmentId } }),
-    ];
-
-    expect(JSON.stringify(rows)).not.toContain(provider.ssoInput.clientSecret);
-  });
-
-  it('names SECRET_KEY when the secret cannot be decrypted', async () => {
-    const configuration = await SsoConfiguration.findByPk((await createSsoUser()).environmentId);
-
-    expect(() => decryptProviderSettings(configuration, randomUUID())).toThrow('SECRET_KEY');
-  });
-
-  it('revokes the earlier sessions of that environment only', async () => {
-    const users = [await createUser(await createEnvironment()), await createUser(await createEnvironment())];
-    const clients = await Promise.all(users.map(createClient));
-
-    await enableSso(users[0].environment);
-
-    expect(await Promise.all(clients.map((client) => client.get('/me')))).toMatchObject([
-      { status: 401 },
-      { status: 200 },
-    ]);
-  });
-
-  it('keeps sessions when the secret is replaced', async () => {
-    const user = await createSsoUser();
-    const client = await createClient(user);
-
-    await enableSso(user.environment, { clientSecret: 'replaced' });
-
-    expect((await client.get('/me')).status).toBe(200);
-  });
-
-  it.each(['http://login.example.test', 'http://localhost.example.test'])('refuses the issuer %s', (issuer) => {
-    expect(ssoInputSchema.safeParse({ ...provider.ssoInput, issuer }).success).toBe(false);
-  });
-});
-
-describe('removeSso', () => {
-  it('returns the environment to emailed codes', async () => {
-    const user = await createSsoUser();
-
-    await runTransaction((transaction) => removeSso(user.environment, transaction));
-
-    expect((await postStart(user)).body).toEqual({ method: 'code' });
-  });
-});
-
-describe('checkProviderConnection', () => {
-  const checkConnection = (overrides) =>
-    checkProviderConnection(buildProviderSettings({}, { ...provider.ssoInput, ...overrides }));
-
-  it('accepts valid settings', async () => {
-    await expect(checkConnection()).resolves.toBeUndefined();
-  });
-
-  it.each(['clientId', 'clientSecret'])('refuses a wrong %s', async (name) => {
-    await expect(checkConnection({ [name]: 'wrong' })).rejects.toThrow('invalid_client');
   });
 });
