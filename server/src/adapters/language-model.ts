@@ -24,7 +24,7 @@ export class ModelError extends Error {
   }
 }
 
-export interface CompletionRequest {
+interface CompletionRequest {
   instruction: string;
   /** Untrusted text. It is sent as a message of its own, apart from `instruction`. */
   input: string;

@@ -21,7 +21,7 @@ export const AI_RUN_ERRORS = [
 export type AiRunError = (typeof AI_RUN_ERRORS)[number];
 export type ContractTopic = (typeof CONTRACT_TOPICS)[number];
 
-export interface Quotation {
+interface Quotation {
   text: string;
   pageNumber: number;
 }

@@ -80,6 +80,12 @@ describe('selectKeySentences', () => {
     expect(sentences.find(({ topic }) => topic === 'amount').text).toMatch(/^Загальна сума .*… .*1 248 500,00 грн\.$/);
   });
 
+  it('prefers the end of the term to its start', () => {
+    const duration = 'Договір набирає чинності з дня підписання. Договір діє до 31.12.2025.';
+
+    expect(selectKeySentences(Object.values({ ...CLAUSES, duration })).at(-1).text).toBe('Договір діє до 31.12.2025.');
+  });
+
   it('gives a sentence that crosses pages the page on which it starts', () => {
     expect(selectKeySentences(['', 'The warehouse', 'opens in May.'])).toEqual([
       { text: 'The warehouse opens in May.', pageNumber: 2, topic: null },

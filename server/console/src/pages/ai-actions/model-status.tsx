@@ -42,6 +42,9 @@ export function ModelStatus() {
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['languageModel'],
     queryFn: () => getData(api.GET('/admin/language-model')),
+    // A save waits for every invalidated query, and a static one is exempt.
+    staleTime: 'static',
+    gcTime: 0,
   });
 
   if (error) {

@@ -7,7 +7,7 @@ interface TopicCues {
   required: RegExp;
   /** Each match adds one point. */
   supporting: RegExp[];
-  /** The part that a shortened clause keeps. */
+  /** The amount or the term itself. It adds one more point, and a shortened clause keeps it. */
   fact?: RegExp;
 }
 
@@ -22,7 +22,7 @@ const EXCEPTION =
   /^([ув] (разі|випадку)|якщо|if |in (the event|case))|штраф|пен[юяі]|поруш|зменш|збільш|penalt|breach/i;
 const REPRESENTATIVE =
   /,? (в особі|(як[иа]\S*|що) діє на підставі|represented by|acting (under|on)) [^,()]{1,120}(?=,)/g;
-const MONEY = /[\d)] ?(грн|грив|євро|дол|UAH|USD|EUR)|(UAH|USD|EUR|GBP|[$€£₴]) ?\d/;
+const MONEY = /[\d)_] ?(грн|грив|євро|дол|UAH|USD|EUR)|(UAH|USD|EUR|GBP|[$€£₴]) ?\d/;
 const END_OF_TERM = /ді[єї] (до|по|протягом)|until|through|expires/i;
 const PAYMENT_DEADLINE =
   /(протягом|впродовж|упродовж|не пізніше|до \d+|within|no later than).{0,60}(дн[ія]|числа|days)/i;
@@ -69,12 +69,13 @@ const CUES_BY_TOPIC: Record<ContractTopic, TopicCues> = {
 };
 
 function findBestClause(sentences: Sentence[], topic: ContractTopic): Clause | undefined {
-  const { required, supporting } = CUES_BY_TOPIC[topic];
+  const { required, supporting, fact } = CUES_BY_TOPIC[topic];
+  const cues = fact ? [fact, ...supporting] : supporting;
   let bestSentence: Sentence | undefined;
   let bestScore = 0;
   for (const sentence of sentences.filter(({ text }) => required.test(text))) {
     const { text } = sentence;
-    const score = supporting.filter((cue) => cue.test(text)).length - (EXCEPTION.test(text) ? EXCEPTION_PENALTY : 0);
+    const score = cues.filter((cue) => cue.test(text)).length - (EXCEPTION.test(text) ? EXCEPTION_PENALTY : 0);
     if (score > bestScore && splitWords(text).length >= MIN_CLAUSE_WORD_COUNT && /\p{Ll}/u.test(text)) {
       bestSentence = sentence;
       bestScore = score;

@@ -40,7 +40,8 @@ function continuesParagraph(previousLine: string, line: string, { hasWrappedLine
   if (startsInLowerCase || INCOMPLETE_END.test(previousEnd)) {
     return true;
   }
-  const isWrapped = hasWrappedLines && previousLine.length >= MIN_WRAPPED_LINE_LENGTH;
+  const isWrapped =
+    hasWrappedLines && previousLine.length >= MIN_WRAPPED_LINE_LENGTH && previousLine.length <= MAX_WRAPPED_LINE_LENGTH;
   const isHeading = !/\p{Ll}/u.test(previousLine);
   return isWrapped && !isHeading && (!previousEnd.endsWith('.') || endsWithAbbreviation(previousEnd));
 }

@@ -14,7 +14,8 @@ const ABBREVIATION =
   /(?<![\p{L}\d’'])(\p{Lu}|[мспч]|пп|ст|смт|вул|просп|пров|бульв|пл|обл|буд|оф|ім|див|напр|тел|Mrs?|Ms|Dr|Prof|St|Nos?|Art|Sec|vs?|e\.g|i\.e)\.$/u;
 
 /** A reference such as `п. 2.1. Договору` has a capital letter after its full stop. */
-const BOUNDARY = /(?<=[.!?…]["»”)]?) (?=["«“]?\p{Lu})(?!Договору|Контракту|Закону|Додатк[ау])|\n|$/gu;
+const BOUNDARY =
+  /(?<=[.!?…]["»”)]?) (?=["«“]?\p{Lu}|\d{1,2}\.\d{1,2}\. \p{Lu})(?!Договору|Контракту|Закону|Додатк[ау])|\n|$/gu;
 const CLAUSE_NUMBER = /^(\d{1,3}(\.\d{1,3})*\.|\d{1,3}(\.\d{1,3})+(?=\s\p{Lu}))(\s+|$)/u;
 
 export function endsWithAbbreviation(text: string): boolean {
