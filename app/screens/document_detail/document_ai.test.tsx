@@ -19,7 +19,14 @@ const PROGRESS = {documentId: DOCUMENT.id, fileId: 'file-1', state: 'done', crea
 const SENTENCE = {text: 'The price is UAH 500.', pageNumber: 7, topic: 'amount'};
 const SUMMARY = {...PROGRESS, version: 1, method: 'key_sentences', text: SENTENCE.text, sentences: [SENTENCE]};
 const ACTION = {id: 'action-1', name: 'Clean up', engine: 'text_cleanup', outputMode: 'text'};
-const RUN = {...PROGRESS, id: 'run-1', actionId: ACTION.id, actionName: ACTION.name, method: 'text_cleanup', outputMode: 'text'};
+const RUN = {
+    ...PROGRESS,
+    id: 'run-1',
+    actionId: ACTION.id,
+    actionName: ACTION.name,
+    method: 'text_cleanup',
+    outputMode: 'text',
+};
 const PROPOSALS = [
     {fieldKey: 'contractNumber', value: 'K-118', source: {text: 'Agreement No. K-118', pageNumber: 1}},
     {fieldKey: 'counterparty', value: 'Acme Ltd', source: null},

@@ -15,6 +15,7 @@ export function AiSections({document}: Props) {
     return (
         <>
             <SummarySection
+                key={document.version}
                 document={document}
                 summary={summary && summary.version >= document.version ? summary : undefined}
             />
