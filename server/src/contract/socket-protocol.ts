@@ -10,6 +10,8 @@ export interface SocketAuthentication {
 export type SocketEvent<Notification> =
   | { type: 'connected' }
   | { type: 'heartbeat' }
+  // It names no document, because the user may have lost access to it.
+  | { type: 'access_changed' }
   | { type: 'inbox_changed' }
   | { type: 'notifications_read' }
   | { type: 'document_changed'; documentId: string }

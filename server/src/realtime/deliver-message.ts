@@ -1,5 +1,6 @@
 import { canReadFolder } from '../access/folder-access.ts';
 import { Document } from '../models/document.ts';
+import { Folder } from '../models/folder.ts';
 import type { RealtimeMessage } from './publish.ts';
 import {
   CLOSE_CODES,
@@ -12,9 +13,20 @@ import {
 /** Returns the serialized notification, or undefined when its user may no longer see it. */
 export type NotificationLoader = (notificationId: string) => Promise<object | undefined>;
 
+function isReader({ session }: Subscriber, folder: Folder | undefined): boolean {
+  return folder !== undefined && canReadFolder(session.user, folder);
+}
+
 async function filterReaders(subscribers: Subscriber[], documentId: string): Promise<Subscriber[]> {
   const document = await Document.findByPk(documentId, { attributes: ['id'], include: 'folder' });
-  return subscribers.filter(({ session }) => document && canReadFolder(session.user, document.folder));
+  return subscribers.filter((subscriber) => isReader(subscriber, document?.folder));
+}
+
+async function filterFormerReaders(subscribers: Subscriber[], sourceFolderId: string, targetFolderId: string) {
+  const folders = await Folder.findAll({ where: { id: [sourceFolderId, targetFolderId] } });
+  const sourceFolder = folders.find(({ id }) => id === sourceFolderId);
+  const targetFolder = folders.find(({ id }) => id === targetFolderId);
+  return subscribers.filter((subscriber) => isReader(subscriber, sourceFolder) && !isReader(subscriber, targetFolder));
 }
 
 /** Forwards a published message to the sockets of this process that it concerns. */
@@ -23,7 +35,7 @@ export async function deliverMessage(
   registry: SubscriberRegistry,
   loadNotification: NotificationLoader,
 ): Promise<void> {
-  const subscribers = message.userId ? registry.getUserSubscribers(message.userId) : registry.getAllSubscribers();
+  const subscribers = 'userId' in message ? registry.getUserSubscribers(message.userId) : registry.getAllSubscribers();
   if (subscribers.length === 0) {
     return;
   }
@@ -36,6 +48,16 @@ export async function deliverMessage(
     case 'document_changed': {
       const { type, documentId } = message;
       sendEvent(await filterReaders(subscribers, documentId), { type, documentId });
+      break;
+    }
+    case 'document_moved': {
+      const formerReaders = await filterFormerReaders(subscribers, message.sourceFolderId, message.targetFolderId);
+      sendEvent(formerReaders, { type: 'access_changed' });
+      break;
+    }
+    case 'folder_changed': {
+      const members = subscribers.filter(({ session }) => session.user.environmentId === message.environmentId);
+      sendEvent(members, { type: 'access_changed' });
       break;
     }
     case 'notification_created': {

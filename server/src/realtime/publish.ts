@@ -8,7 +8,10 @@ export const REALTIME_CHANNEL = 'paraph_realtime';
 export type RealtimeMessage =
   | { type: 'inbox_changed' | 'notifications_read'; userId: string }
   | { type: 'notification_created'; userId: string; notificationId: string }
-  | { type: 'document_changed'; documentId: string; userId?: string }
+  | { type: 'document_changed'; documentId: string }
+  | { type: 'document_changed'; documentId: string; userId: string }
+  | { type: 'document_moved'; sourceFolderId: string; targetFolderId: string }
+  | { type: 'folder_changed'; environmentId: string }
   | { type: 'disconnect'; userId: string; sessionId: string };
 
 /** PostgreSQL delivers the messages to every server process when `transaction` commits, and never after a rollback. */

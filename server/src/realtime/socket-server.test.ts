@@ -4,10 +4,13 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { connectSocket, openSocket } from '../../dev/connect-socket.ts';
 import { startServerProcess } from '../../dev/start-server-process.ts';
+import { createAdministeredOrganisation, putRecord } from '../../test/admin.ts';
 import { createTokenClient } from '../../test/client.ts';
+import { postDocumentAction } from '../../test/document-requests.ts';
 import {
   createContract,
   createContractInProcess,
+  createDocumentType,
   createFolder,
   createOrganisation,
   createUser,
@@ -49,6 +52,34 @@ describe('delivery', () => {
     expect(events).toContainEqual({ type: 'inbox_changed' });
   });
 
+  it('announces a new document that has no workflow', async () => {
+    const { legal, member, folder } = await createOrganisation();
+    const { events } = await connectSocket(testServer.url, legal);
+
+    const { id: documentId } = await createContract({ member, documentType: await createDocumentType(folder) });
+
+    await expect.poll(() => events, POLL_OPTIONS).toEqual([{ type: 'document_changed', documentId }]);
+  });
+
+  it('tells a reader who loses a document through a move to refetch, without naming it', async () => {
+    const { environment, member, director, document } = await createContractInProcess();
+    const hiddenFolder = await createFolder(environment, { allowedRoles: ['member'], writeRoles: ['member'] });
+    const { events } = await connectSocket(testServer.url, director);
+
+    await postDocumentAction(member, document, 'move', { folderId: hiddenFolder.id });
+
+    await expect.poll(() => events, POLL_OPTIONS).toEqual([{ type: 'access_changed' }]);
+  });
+
+  it("tells a reader to refetch after an administrator changes a folder's access", async () => {
+    const { client, director, folder } = await createAdministeredOrganisation();
+    const { events } = await connectSocket(testServer.url, director);
+
+    await putRecord(client, 'folders', folder, { allowedRoles: ['member'] });
+
+    await expect.poll(() => events, POLL_OPTIONS).toEqual([{ type: 'access_changed' }]);
+  });
+
   it('sends nothing about a document that the user cannot read', async () => {
     const organisation = await createContractInProcess();
     const hiddenFolder = await createFolder(organisation.environment, { allowedRoles: ['legal'] });
@@ -84,7 +115,7 @@ describe('delivery', () => {
     const assigneeConnection = await connectSocket(testServer.url, legal);
 
     await runTransaction(async (transaction) => {
-      await notifyComment(director, document, { earlierAuthorIds: [] }, transaction);
+      await notifyComment(director, document, transaction);
       await folder.update({ allowedRoles: ['legal'] }, { transaction });
     });
 

@@ -6,16 +6,6 @@ import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { getReadableDocument } from '../documents/get-readable-document.ts';
 import { notifyComment } from '../notifications/notify-comment.ts';
 
-async function findAuthorIds(documentId: string, transaction: Transaction): Promise<string[]> {
-  const rows = await Comment.findAll({
-    attributes: ['authorId'],
-    where: { documentId },
-    group: 'authorId',
-    transaction,
-  });
-  return rows.map(({ authorId }) => authorId);
-}
-
 /** Any reader may comment, in every status. The document's version is neither checked nor increased. */
 export async function createComment(
   user: User,
@@ -23,11 +13,10 @@ export async function createComment(
   transaction: Transaction,
 ): Promise<Comment> {
   const document = await getReadableDocument(user, documentId, { transaction });
-  const earlierAuthorIds = await findAuthorIds(documentId, transaction);
   const comment = await Comment.create({ documentId, authorId: user.id, body }, { transaction });
 
   const documentDisplayId = document.displayId;
   await recordAuditEvent(user, { category: 'change', action: 'commented', documentDisplayId }, transaction);
-  await notifyComment(user, document, { earlierAuthorIds }, transaction);
+  await notifyComment(user, document, transaction);
   return comment;
 }

@@ -2,7 +2,7 @@ import type { Transaction } from 'sequelize';
 
 import { Message } from '../../models/message.ts';
 import type { User } from '../../models/user.ts';
-import { notifyComment } from '../notifications/notify-comment.ts';
+import { notifyMessage } from '../notifications/notify-comment.ts';
 import { getVisibleDiscussion } from './get-visible-discussion.ts';
 
 /** Adds a message. In a public discussion, its author becomes a participant. */
@@ -18,7 +18,6 @@ export async function createMessage(
   const participantIds = [...new Set([...discussion.participantIds, user.id])];
   await discussion.update({ participantIds, messageCount: discussion.messageCount + 1 }, { transaction });
 
-  // Every earlier author is already a participant.
-  await notifyComment(user, document, { earlierAuthorIds: [], discussion }, transaction);
+  await notifyMessage(user, document, discussion, transaction);
   return message;
 }

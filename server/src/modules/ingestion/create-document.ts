@@ -8,6 +8,7 @@ import { Document } from '../../models/document.ts';
 import type { Environment } from '../../models/environment.ts';
 import { Folder } from '../../models/folder.ts';
 import type { User } from '../../models/user.ts';
+import { publishDocumentChange } from '../../realtime/publish.ts';
 import { addDocumentFile } from '../documents/add-document-file.ts';
 import type { StoredFile } from '../files/store-file.ts';
 import { selectFolderId } from '../folders/folder-rules.ts';
@@ -25,7 +26,7 @@ interface NewDocument {
   file: StoredFile;
   /** Files the document in this folder instead of applying the folder rules. */
   folderId?: string;
-  /** Creates the document with this status instead of starting the workflow. */
+  /** Creates the document with this status instead of starting the workflow. An import uses `archived`. */
   status?: 'draft' | 'archived';
   createdAt?: Date;
 }
@@ -45,6 +46,7 @@ async function allocateDisplayId(environment: Environment, createdAt: Date, tran
 /** Creates a document from a stored file, files it by rule and starts its workflow. */
 export async function createDocument(owner: User, input: NewDocument, transaction: Transaction): Promise<Document> {
   const { documentType, title, metadata, file, createdAt = new Date() } = input;
+  const isImported = input.status === 'archived';
   const folderId = input.folderId ?? (await selectFolderId(documentType, metadata, transaction));
 
   const document = await Document.create(
@@ -65,7 +67,7 @@ export async function createDocument(owner: User, input: NewDocument, transactio
     { transaction },
   );
   document.folder = await Folder.findByPk(folderId, { rejectOnEmpty: true, transaction });
-  await addDocumentFile(document, { ...file, kind: 'main' }, transaction);
+  await addDocumentFile(document, { ...file, kind: 'main', isImported }, transaction);
 
   if (!input.status) {
     await startWorkflow(document, transaction);
@@ -73,5 +75,8 @@ export async function createDocument(owner: User, input: NewDocument, transactio
   }
   await indexDocument(document, transaction);
   await recordMovementEvent(owner, document, { action: 'created', at: createdAt }, transaction);
+  if (!isImported) {
+    await publishDocumentChange(document.id, transaction);
+  }
   return document;
 }

@@ -1,60 +1,46 @@
 import type { Transaction } from 'sequelize';
 
+import { Comment } from '../../models/comment.ts';
+import type { Discussion } from '../../models/discussion.ts';
 import type { Document } from '../../models/document.ts';
 import type { User } from '../../models/user.ts';
 import { publishDocumentChange, publishDocumentChangeToUsers } from '../../realtime/publish.ts';
 import { createNotifications, type RecipientGroup } from './create-notifications.ts';
 import { findAssigneeIds } from './notify-task-changes.ts';
 
-interface DiscussionAudience {
-  id: string;
-  documentId: string;
-  visibility: 'public' | 'private';
-  participantIds: string[];
-}
-
-interface CommentContext {
-  /** The authors of the document's earlier comments, or of the discussion's earlier messages. */
-  earlierAuthorIds: string[];
-  discussion?: DiscussionAudience;
-}
-
 /** Tells the connected users who can see the discussion to refetch it. */
-export function publishDiscussionChange(discussion: DiscussionAudience, transaction: Transaction): Promise<void> {
+export function publishDiscussionChange(discussion: Discussion, transaction: Transaction): Promise<void> {
   return discussion.visibility === 'private'
     ? publishDocumentChangeToUsers(discussion.documentId, discussion.participantIds, transaction)
     : publishDocumentChange(discussion.documentId, transaction);
 }
 
-async function findRecipientIds(
-  document: Document,
-  { earlierAuthorIds, discussion }: CommentContext,
-  transaction: Transaction,
-): Promise<string[]> {
-  if (discussion?.visibility === 'private') {
-    return discussion.participantIds;
-  }
-  const assigneeIds = await findAssigneeIds(document, transaction);
-  return [document.ownerId, ...assigneeIds, ...earlierAuthorIds, ...(discussion?.participantIds ?? [])];
+async function findOwnerAndAssigneeIds(document: Document, transaction: Transaction): Promise<string[]> {
+  return [document.ownerId, ...(await findAssigneeIds(document, transaction))];
 }
 
-/** Sends the notifications and the live update for a new comment or, with `discussion`, a new message. */
-export async function notifyComment(
+/** Notifies the owner, the assignees and the earlier commenters, and sends the live update. */
+export async function notifyComment(author: User, document: Document, transaction: Transaction): Promise<void> {
+  const where = { documentId: document.id };
+  const comments = await Comment.findAll({ attributes: ['authorId'], where, group: 'authorId', transaction });
+  const userIds = [...(await findOwnerAndAssigneeIds(document, transaction)), ...comments.map((row) => row.authorId)];
+  const group: RecipientGroup = { userIds, kind: 'comment', event: 'commented' };
+
+  await publishDocumentChange(document.id, transaction);
+  await createNotifications(document, { actorId: author.id, groups: [group] }, transaction);
+}
+
+/** Notifies the participants and, in a public discussion, the owner and the assignees, and sends the live update. */
+export async function notifyMessage(
   author: User,
   document: Document,
-  context: CommentContext,
+  discussion: Discussion,
   transaction: Transaction,
 ): Promise<void> {
-  const { discussion } = context;
-  await (discussion
-    ? publishDiscussionChange(discussion, transaction)
-    : publishDocumentChange(document.id, transaction));
+  const otherIds = discussion.visibility === 'public' ? await findOwnerAndAssigneeIds(document, transaction) : [];
+  const userIds = [...discussion.participantIds, ...otherIds];
+  const group: RecipientGroup = { userIds, kind: 'comment', event: 'message_posted', discussionId: discussion.id };
 
-  const group: RecipientGroup = {
-    userIds: await findRecipientIds(document, context, transaction),
-    kind: 'comment',
-    event: discussion ? 'message_posted' : 'commented',
-    discussionId: discussion?.id,
-  };
+  await publishDiscussionChange(discussion, transaction);
   await createNotifications(document, { actorId: author.id, groups: [group] }, transaction);
 }

@@ -5,6 +5,7 @@ import type { Document } from '../../models/document.ts';
 import { MovementEvent } from '../../models/movement-event.ts';
 import type { NotificationEvent } from '../../models/notification.ts';
 import type { User } from '../../models/user.ts';
+import { publishMessages } from '../../realtime/publish.ts';
 import { createNotifications, type RecipientGroup } from './create-notifications.ts';
 import { hasHiddenFiling, recordHiddenFiling } from './hidden-filings.ts';
 import { publishTaskChanges } from './notify-task-changes.ts';
@@ -81,6 +82,10 @@ export async function notifyMovement(
   const isFiledByOwner = ['created', 'submitted'].includes(movement.action) && actor.id === document.ownerId;
   if (isFiledByOwner && !canReadFolder(actor, document.folder)) {
     await recordHiddenFiling(document, transaction);
+  }
+  const { sourceFolderId, targetFolderId } = movement;
+  if (sourceFolderId && targetFolderId) {
+    await publishMessages([{ type: 'document_moved', sourceFolderId, targetFolderId }], transaction);
   }
 
   const newAssignees = await publishTaskChanges(document, transaction);

@@ -3,6 +3,7 @@ import type { Transaction } from 'sequelize';
 import { ApiError } from '../../../errors.ts';
 import { Folder } from '../../../models/folder.ts';
 import type { User } from '../../../models/user.ts';
+import { publishMessages } from '../../../realtime/publish.ts';
 import { enqueueTaskReconciliation } from '../../tasks/reconciliation-jobs.ts';
 import { findDepartmentNames } from '../departments/find-department-names.ts';
 import { assertReferencesExist, assertUnique } from '../input-checks.ts';
@@ -60,5 +61,6 @@ export async function updateFolder(
 ) {
   const folder = await getRecordAtVersion(Folder, administrator, { id, version }, transaction);
   await enqueueTaskReconciliation(folder.environmentId, transaction);
+  await publishMessages([{ type: 'folder_changed', environmentId: folder.environmentId }], transaction);
   return saveFolder(administrator, folder.set(attributes), transaction);
 }

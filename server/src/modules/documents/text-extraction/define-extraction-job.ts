@@ -1,5 +1,6 @@
 import type { Transaction } from 'sequelize';
 
+import { StorageUnavailableError } from '../../../adapters/file-storage.ts';
 import { runTransaction } from '../../../database/connection.ts';
 import { enqueueJob, type Job } from '../../../jobs/job.ts';
 import { DocumentFile } from '../../../models/document-file.ts';
@@ -7,6 +8,7 @@ import type { ServerContext } from '../../../services.ts';
 import { failExtraction } from './extraction-state.ts';
 
 const MAX_ATTEMPT_COUNT = 3;
+const STORAGE_RETRY_DELAY_MS = 20_000;
 
 interface ExtractionPayload {
   fileId: string;
@@ -25,9 +27,14 @@ export interface ExtractionRun {
 }
 
 /** Distributes files over `concurrency` serial queues, so that extraction never occupies every job slot. */
-export function enqueueExtractionJob(job: ExtractionJob, payload: ExtractionPayload, transaction: Transaction) {
+export function enqueueExtractionJob(
+  job: ExtractionJob,
+  { runAt, ...payload }: ExtractionPayload & { runAt?: Date },
+  transaction: Transaction,
+) {
   const queueIndex = Number.parseInt(payload.fileId.slice(-4), 16) % payload.concurrency;
-  return enqueueJob(job, { payload, priority: payload.priority, queueName: `${job.name}-${queueIndex}` }, transaction);
+  const queueName = `${job.name}-${queueIndex}`;
+  return enqueueJob(job, { payload, priority: payload.priority, queueName, runAt }, transaction);
 }
 
 /** Returns a job that processes a pending file, and marks it unavailable after `MAX_ATTEMPT_COUNT` failed attempts. */
@@ -47,9 +54,10 @@ export function defineExtractionJob(name: string, processFile: (run: ExtractionR
       try {
         await processFile({ file, priority: payload.priority, context, shutdownSignal });
       } catch (error) {
-        if (shutdownSignal.aborted) {
-          // A new job replaces this one, because a restart is not a failed attempt.
-          return runTransaction((transaction) => enqueueExtractionJob(job, payload, transaction));
+        if (shutdownSignal.aborted || error instanceof StorageUnavailableError) {
+          // A new job replaces this one, because neither a restart nor a storage outage is a failed attempt.
+          const runAt = shutdownSignal.aborted ? undefined : new Date(Date.now() + STORAGE_RETRY_DELAY_MS);
+          return runTransaction((transaction) => enqueueExtractionJob(job, { ...payload, runAt }, transaction));
         }
         if (attemptNumber < MAX_ATTEMPT_COUNT) {
           throw error;

@@ -12,9 +12,6 @@ import { completeExtraction, failExtraction, updatePendingFile } from './extract
 import { enqueueOcr } from './recognize-text-job.ts';
 
 const EXTRACTION_CONCURRENCY = 2;
-/** Jobs with the default priority of 0, such as sign-in emails, run first. */
-const NEW_FILE_PRIORITY = 10;
-const IMPORTED_FILE_PRIORITY = 20;
 
 async function savePages(file: DocumentFile, pages: ExtractedPage[], transaction: Transaction): Promise<void> {
   const rows = pages.map((page, index) => ({ ...page, fileId: file.id, pageNumber: index + 1 }));
@@ -56,9 +53,7 @@ async function extractText({ file, priority, context, shutdownSignal }: Extracti
 /** Stores the embedded text of a file, and passes the pages that have none to `recognizeTextJob`. */
 export const extractTextJob = defineExtractionJob('extract-text', extractText);
 
-/** Only an import creates a document as archived. Its files wait, so that a large archive delays no user's upload. */
-export function enqueueTextExtraction(document: Document, file: DocumentFile, transaction: Transaction) {
-  const priority = document.status === 'archived' ? IMPORTED_FILE_PRIORITY : NEW_FILE_PRIORITY;
+export function enqueueTextExtraction(file: DocumentFile, priority: number, transaction: Transaction) {
   const payload = { fileId: file.id, priority, concurrency: EXTRACTION_CONCURRENCY };
   return enqueueExtractionJob(extractTextJob, payload, transaction);
 }

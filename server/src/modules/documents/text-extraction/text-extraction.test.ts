@@ -5,7 +5,8 @@ import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 
 import { connectSocket } from '../../../../dev/connect-socket.ts';
-import { createJpeg } from '../../../../test/factories.ts';
+import { createClient } from '../../../../test/client.ts';
+import { createContractInProcess, createJpeg } from '../../../../test/factories.ts';
 import {
   createPdf,
   createTextImage,
@@ -64,6 +65,16 @@ describe('extractTextJob', () => {
       pageCount: 2,
       version: 1,
     });
+  });
+
+  it('runs for a file that a user adds to an archived document before imported files', async () => {
+    const { member, document } = await createContractInProcess({ status: 'archived' });
+    const request = (await createClient(member)).post(`/documents/${document.id}/file`);
+
+    await request.field({ version: 1, fileName: 'note.txt' }).attach('file', Buffer.from('Text'), 'part');
+
+    const [importJob, replacementJob] = await queryRows('SELECT priority FROM graphile_worker.jobs ORDER BY id');
+    expect(replacementJob.priority).toBeLessThan(importJob.priority);
   });
 
   it('stores the pages once when it runs twice', async () => {
