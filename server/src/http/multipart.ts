@@ -8,17 +8,32 @@ import { MAX_JSON_BODY_BYTES } from '../contract/limits.ts';
 import { ApiError, type ErrorCode } from '../errors.ts';
 
 const MAX_FIELD_COUNT = 20;
+/** The allowance for the text fields and the part headers of one body. */
+const MAX_OVERHEAD_BYTES = 3 * MAX_JSON_BODY_BYTES;
 
 export interface MultipartOptions {
   fieldName: string;
+  /** Marks the file part as optional in the OpenAPI document. */
+  isOptional?: boolean;
   maxFileCount: number;
   maxFileBytes: number;
   fileCountErrorCode: ErrorCode;
   fileSizeErrorCode: ErrorCode;
 }
 
+/** multer reports an exceeded limit only after the whole body has arrived. */
+function validateContentLength(request: Request, options: MultipartOptions): void {
+  const { maxFileCount, maxFileBytes } = options;
+  const contentLength = Number(request.get('Content-Length'));
+  if (contentLength > maxFileCount * maxFileBytes + MAX_OVERHEAD_BYTES) {
+    const message = `Content-Length ${contentLength} exceeds maxFileCount ${maxFileCount} times maxFileBytes ${maxFileBytes}`;
+    throw new ApiError(options.fileSizeErrorCode, message, { maxFileBytes });
+  }
+}
+
 /** Streams the file parts to temporary files and returns their paths. Text fields go to `request.body`. */
 export async function receiveFiles(request: Request, response: Response, options: MultipartOptions): Promise<string[]> {
+  validateContentLength(request, options);
   const middleware = multer({
     storage: multer.diskStorage({}),
     defParamCharset: 'utf8',
