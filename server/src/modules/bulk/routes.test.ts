@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { createClient, postTaskAction } from '../../../test/client.ts';
 import { getOpenAssigneeIds } from '../../../test/document-requests.ts';
 import { createContract, createFolder, createOrganisation } from '../../../test/factories.ts';
+import { testServer } from '../../../test/server.ts';
+import { MovementEvent } from '../../models/movement-event.ts';
 
 /** Creates three contracts at the first stage, and a second folder that `member` writes. */
 async function createSelection() {
@@ -84,6 +86,17 @@ describe('POST /bulk', () => {
     const response = await postBulk(member, { action: 'move', items, folderId });
 
     expect(response.body.results).toMatchObject(Array(3).fill({ ok: true, version: 2 }));
+  });
+
+  it('logs an unexpected failure under the key whose serializer omits SQL values', async () => {
+    const { member, items, folderId } = await createSelection();
+    const error = new Error('connection lost');
+    vi.spyOn(MovementEvent, 'create').mockRejectedValueOnce(error);
+    const logError = vi.spyOn(testServer.context.logger, 'error').mockReturnValue();
+
+    await postBulk(member, { action: 'move', items, folderId });
+
+    expect(logError.mock.lastCall[0]).toEqual({ error, documentId: items[0].documentId });
   });
 
   it('refuses 51 items', async () => {

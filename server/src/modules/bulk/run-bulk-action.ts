@@ -25,7 +25,7 @@ function describeFailure(error: unknown, documentId: string, logger: Logger): Bu
   if (error instanceof ApiError) {
     return { code: error.code, message: error.message, details: error.details };
   }
-  logger.error({ err: error, documentId }, 'bulk item failed');
+  logger.error({ error, documentId }, 'bulk item failed');
   return { code: 'internal_error', message: `the operation on document ${documentId} failed` };
 }
 
