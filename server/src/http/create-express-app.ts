@@ -32,7 +32,8 @@ function convertToApiError(error: Error & { status?: number }): ApiError {
 
 const handleError: ErrorRequestHandler = (error, request, response, _next) => {
   const { status, code, message, details } = convertToApiError(error);
-  if (code === 'internal_error') {
+  const isCancelledDownload = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (code === 'internal_error' && !isCancelledDownload) {
     request.log.error({ error }, 'request failed');
   }
   if (response.headersSent) {

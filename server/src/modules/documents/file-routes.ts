@@ -22,7 +22,7 @@ const BINARY_MIME_TYPE = 'application/octet-stream';
 const fileParamsSchema = idParamsSchema.extend({ fileId: z.uuid() });
 const filePageSchema = z.object({ pageNumber: z.int(), text: z.string() }).meta({ id: 'FilePage' });
 
-/** Returns the file with `fileId`, or the current main file, with the fields of an audit event about it. */
+/** Returns the file with `fileId`, or the current main file. */
 async function getReadableFile(user: User, documentId: string, fileId: string | undefined) {
   const { displayId } = await getReadableDocument(user, documentId);
   const selection = fileId ? { id: fileId } : { kind: 'main', replacedAt: null };
@@ -30,7 +30,22 @@ async function getReadableFile(user: User, documentId: string, fileId: string | 
   if (!file) {
     throw new ApiError('not_found', `document ${documentId} has no file ${fileId ?? 'of kind main'}`);
   }
-  return { file, auditFields: { documentDisplayId: displayId, details: { fileId: file.id } } };
+  return { file, displayId };
+}
+
+/** The app downloads a preview once, to show it or to keep it offline, and then opens its copy without a request. */
+function recordFileDownload(
+  user: User,
+  action: 'downloaded' | 'preview_downloaded',
+  displayId: string,
+  file: DocumentFile,
+) {
+  return recordAuditEvent(user, {
+    category: 'download',
+    action,
+    documentDisplayId: displayId,
+    details: { fileId: file.id },
+  });
 }
 
 /** Only the supported formats keep their type. None of them is HTML or SVG, so a browser never runs an upload. */
@@ -45,13 +60,7 @@ async function sendStoredContent(
   response.setHeader('Content-Length', byteCount);
   response.setHeader('Content-Type', findFileFormat(mimeType) ? mimeType : BINARY_MIME_TYPE);
   response.setHeader('Content-Security-Policy', "sandbox; default-src 'none'");
-
-  await pipeline(content, response).catch((error: NodeJS.ErrnoException) => {
-    // A client that cancels its download is not a server fault.
-    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
-      throw error;
-    }
-  });
+  await pipeline(content, response);
 }
 
 async function listFilePages(file: DocumentFile, { cursor, limit }: PageQuery) {
@@ -81,9 +90,9 @@ export const documentFileRoutes = [
     }),
     rawContentType: BINARY_MIME_TYPE,
     async handle({ user, params, query, context, response }) {
-      const { file, auditFields } = await getReadableFile(user, params.id, query.fileId);
+      const { file, displayId } = await getReadableFile(user, params.id, query.fileId);
       const content = query.original === 'true' ? file : getDownloadContent(file);
-      await recordAuditEvent(user, { category: 'download', action: 'downloaded', ...auditFields });
+      await recordFileDownload(user, 'downloaded', displayId, file);
       await sendStoredContent(response, context.storage, content, file.fileName);
     },
   }),
@@ -97,10 +106,9 @@ export const documentFileRoutes = [
     params: fileParamsSchema,
     rawContentType: BINARY_MIME_TYPE,
     async handle({ user, params, context, response }) {
-      const { file, auditFields } = await getReadableFile(user, params.id, params.fileId);
+      const { file, displayId } = await getReadableFile(user, params.id, params.fileId);
       const preview = await getFilePreview(context.storage, file);
-      // The app stores a preview before the user opens it, and then shows it without a request.
-      await recordAuditEvent(user, { category: 'download', action: 'prefetched', ...auditFields });
+      await recordFileDownload(user, 'preview_downloaded', displayId, file);
       await sendStoredContent(response, context.storage, preview);
     },
   }),
@@ -130,8 +138,10 @@ export const documentFileRoutes = [
     query: pageQuerySchema,
     response: createPageSchema(filePageSchema),
     async handle({ user, params, query }) {
-      const { file } = await getReadableFile(user, params.id, params.fileId);
-      return listFilePages(file, query);
+      const { file, displayId } = await getReadableFile(user, params.id, params.fileId);
+      const page = await listFilePages(file, query);
+      await recordFileDownload(user, 'preview_downloaded', displayId, file);
+      return page;
     },
   }),
 ];
