@@ -3,17 +3,22 @@ import type { Transaction } from 'sequelize';
 import { parseFieldValue, type FieldDefinition, type FieldValue, type Metadata } from '../../contract/field-values.ts';
 import type { DocumentType } from '../../models/document-type.ts';
 import { FolderRule, type RuleCondition } from '../../models/folder-rule.ts';
+import { convertHomoglyphsToCyrillic } from '../../text-processing/homoglyphs.ts';
 import { normalizeText } from '../../text-processing/normalize-text.ts';
 
 const textCollator = new Intl.Collator('uk', { numeric: true });
 
 /** Returns a negative number, zero or a positive number. ISO dates compare correctly as text. */
-function compareValues(left: FieldValue, right: FieldValue): number {
-  if (typeof left === 'number' && typeof right === 'number') {
-    return left - right;
+function compareValues(value: FieldValue, operand: FieldValue): number {
+  if (typeof value === 'number' && typeof operand === 'number') {
+    return value - operand;
   }
-  const isEqual = normalizeText(String(left)) === normalizeText(String(right));
-  return isEqual ? 0 : textCollator.compare(String(left), String(right));
+  const valueText = normalizeText(String(value));
+  const operandText = normalizeText(String(operand));
+  // normalizeText writes homoglyphs in Latin, so a Cyrillic operand needs them back for its alphabetical order.
+  return /\p{Script=Cyrillic}/u.test(String(operand))
+    ? textCollator.compare(convertHomoglyphsToCyrillic(valueText), convertHomoglyphsToCyrillic(operandText))
+    : textCollator.compare(valueText, operandText);
 }
 
 /** A condition on a field that has no value never matches. */
