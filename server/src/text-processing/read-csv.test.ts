@@ -29,8 +29,12 @@ it.each([
   expect(readCells(content)).toEqual([{ path: 'акт.pdf', amount: '1,5' }]);
 });
 
-it('decodes the selected encoding', () => {
-  expect(readCells(Buffer.from('\uFEFFpath\nакт.pdf', 'utf16le'), 'utf-16le')).toEqual([{ path: 'акт.pdf' }]);
+it.each([
+  ['utf-16le', Buffer.from('\uFEFFpath\nакт.pdf', 'utf16le'), 'акт.pdf'],
+  ['windows-1251', Buffer.from('path\n\xE0\xEA\xF2 \xB95.pdf', 'latin1'), 'акт №5.pdf'],
+  ['windows-1252', Buffer.from('path\nO\x92Brien \x96 \x805.pdf', 'latin1'), 'O’Brien – €5.pdf'],
+])('decodes %s', (encoding, content, expectedPath) => {
+  expect(readCells(content, encoding)).toEqual([{ path: expectedPath }]);
 });
 
 it('numbers rows as a spreadsheet does', () => {

@@ -1,6 +1,7 @@
 import { isAscii, isUtf8 } from 'node:buffer';
 
 import { CsvError as ParserError, parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
 
 import type { CsvEncoding } from '../contract/csv-encodings.ts';
 import { ApiError } from '../errors.ts';
@@ -39,12 +40,17 @@ export interface CsvTable<Key extends string> {
 
 type FindColumnKey<Key> = (headerText: string) => Key | undefined;
 
+export function normalizeColumnName(name: string): string {
+  return normalizeText(name).replace(/[^\p{L}\p{N}]/gu, '');
+}
+
 function createColumnLookup<Key extends string>(columns: Record<Key, string[]>): FindColumnKey<Key> {
-  const normalizeName = (name: string) => normalizeText(name).replace(/[^\p{L}\p{N}]/gu, '');
   const keys = Object.keys(columns) as Key[];
-  const keysByName = new Map(keys.flatMap((key) => [key, ...columns[key]].map((name) => [normalizeName(name), key])));
+  const keysByName = new Map(
+    keys.flatMap((key) => [key, ...columns[key]].map((name) => [normalizeColumnName(name), key])),
+  );
   keysByName.delete('');
-  return (headerText) => keysByName.get(normalizeName(headerText));
+  return (headerText) => keysByName.get(normalizeColumnName(headerText));
 }
 
 /** Finds the first of the leading records that has the most recognised column names. */
@@ -142,7 +148,8 @@ function buildRow<Key extends string>(record: string[], keys: (Key | undefined)[
 export function readCsv<Key extends string>(content: Buffer, options: CsvOptions<Key>): CsvTable<Key> {
   const { maxRowCount } = options;
   const findColumnKey = createColumnLookup(options.columns);
-  const text = new TextDecoder(options.encoding).decode(content).normalize('NFC');
+  // The TextDecoder of Node 20 reads windows-1252 as Latin-1, which has no €, ’ or dashes.
+  const text = iconv.decode(content, options.encoding).normalize('NFC');
   const records = parseRecords(text, selectDelimiter(text, findColumnKey), MAX_HEADER_ROW_NUMBER + maxRowCount + 1);
   assertEncodingMatches(content, options.encoding, records);
 
