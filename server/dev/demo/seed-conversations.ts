@@ -40,14 +40,12 @@ async function seedDiscussion(document: Document, definition: DemoDiscussion, tr
   }
 }
 
-export function seedConversations(): Promise<void> {
-  return runTransaction(async (transaction) => {
-    for (const { documentTitle, comments, discussions = [] } of DEMO_CONVERSATIONS) {
-      const document = await Document.findOne({ where: { title: documentTitle }, rejectOnEmpty: true, transaction });
-      await seedComments(document, comments, transaction);
-      for (const definition of discussions) {
-        await seedDiscussion(document, definition, transaction);
-      }
+export async function seedConversations(transaction: Transaction): Promise<void> {
+  for (const { documentTitle, comments, discussions = [] } of DEMO_CONVERSATIONS) {
+    const document = await Document.findOne({ where: { title: documentTitle }, rejectOnEmpty: true, transaction });
+    await seedComments(document, comments, transaction);
+    for (const definition of discussions) {
+      await seedDiscussion(document, definition, transaction);
     }
-  });
+  }
 }

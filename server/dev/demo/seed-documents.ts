@@ -1,13 +1,15 @@
 import type { Transaction } from 'sequelize';
 
-import { queryRows, runTransaction } from '../../src/database/connection.ts';
+import { queryRows } from '../../src/database/connection.ts';
 import type { Document } from '../../src/models/document.ts';
 import { Task } from '../../src/models/task.ts';
 import { User } from '../../src/models/user.ts';
 import { getDocumentType } from '../../src/modules/document-types/get-document-type.ts';
 import { renderTextPdf } from '../../src/modules/files/render-text-pdf.ts';
-import { storeFile, type StoredFile } from '../../src/modules/files/store-file.ts';
+import { sanitizeFileName } from '../../src/modules/files/sanitize-file-name.ts';
+import { writeFileContent, type StoredFile } from '../../src/modules/files/store-file.ts';
 import { createDocument } from '../../src/modules/ingestion/create-document.ts';
+import { indexDocument } from '../../src/modules/search-index/index-document.ts';
 import { approveTask } from '../../src/modules/tasks/approve-task.ts';
 import { rejectTask } from '../../src/modules/tasks/reject-task.ts';
 import type { ServerContext } from '../../src/services.ts';
@@ -17,7 +19,7 @@ import { getFolderId } from './seed-organisation.ts';
 
 const REJECT_REASON = 'Сума не збігається зі специфікацією в додатку 1.';
 
-function getDemoUser(login: string, transaction: Transaction): Promise<User> {
+export function getDemoUser(login: string, transaction: Transaction): Promise<User> {
   const where = { email: `${login}@${DEMO_HOST}` };
   return User.findOne({ where, include: 'environment', rejectOnEmpty: true, transaction });
 }
@@ -55,15 +57,19 @@ async function seedDocument(definition: DemoDocument, file: StoredFile, transact
   const document = await createDocument(owner, { documentType, title, metadata, file, folderId, status }, transaction);
   await applyDecisions(document, definition, transaction);
   await backdateDocument(document.id, definition.ageHours, transaction);
+  await indexDocument(await document.reload({ transaction }), transaction);
 }
 
-export async function seedDocuments({ storage }: ServerContext): Promise<void> {
+export async function seedDocuments({ storage }: ServerContext, transaction: Transaction): Promise<void> {
   for (const definition of buildDemoDocuments()) {
     const pdf = await renderTextPdf(definition.title, definition.pages);
-    await storeFile(
-      storage,
-      { ...pdf, source: 'generated', fileName: `${definition.title}.pdf`, mimeType: 'application/pdf' },
-      (file) => runTransaction((transaction) => seedDocument(definition, file, transaction)),
-    );
+    const fileName = sanitizeFileName(`${definition.title}.pdf`);
+    const file = await writeFileContent(storage, {
+      ...pdf,
+      source: 'generated',
+      fileName,
+      mimeType: 'application/pdf',
+    });
+    await seedDocument(definition, file, transaction);
   }
 }

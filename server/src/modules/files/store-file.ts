@@ -16,20 +16,30 @@ export type NewFile = FileDescription & { content: Uint8Array };
 
 export type StoredFile = FileDescription & Pick<DocumentFile, 'storageKey' | 'sha256' | 'byteCount'>;
 
+/** Resolves once `content` is durable under a new random key. */
+export async function writeFileContent(
+  storage: FileStorage,
+  { content, ...description }: NewFile,
+): Promise<StoredFile> {
+  const storageKey = randomUUID();
+  // Unlike createHash, subtle.digest runs outside the event loop.
+  const sha256 = Buffer.from(await subtle.digest('SHA-256', content)).toString('hex');
+  await storage.writeFile(storageKey, content);
+  return { ...description, storageKey, sha256, byteCount: content.byteLength };
+}
+
 /**
- * Stores `content` durably, then calls `commit`, whose transaction creates the `DocumentFile` row.
+ * Stores the content, then calls `commit`, whose transaction creates the `DocumentFile` row.
  * The content is deleted after a refusal or an idempotent replay. After any other failure, such as a lost
  * connection, the transaction can still commit, so the content is left to `deleteOrphanedFilesJob`.
  */
 export async function storeFile<Result>(
   storage: FileStorage,
-  { content, ...description }: NewFile,
+  newFile: NewFile,
   commit: (file: StoredFile) => Promise<Result>,
 ): Promise<Result> {
-  const storageKey = randomUUID();
-  // Unlike createHash, subtle.digest runs outside the event loop.
-  const sha256 = Buffer.from(await subtle.digest('SHA-256', content)).toString('hex');
-  await storage.writeFile(storageKey, content);
+  const file = await writeFileContent(storage, newFile);
+  const { storageKey } = file;
 
   const deleteUnreferencedContent = async () => {
     if ((await DocumentFile.count({ where: { storageKey } })) === 0) {
@@ -38,7 +48,7 @@ export async function storeFile<Result>(
   };
 
   try {
-    const result = await commit({ ...description, storageKey, sha256, byteCount: content.byteLength });
+    const result = await commit(file);
     await deleteUnreferencedContent();
     return result;
   } catch (error) {
