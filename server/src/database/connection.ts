@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { QueryTypes, Sequelize, type Transaction } from 'sequelize';
+import { QueryTypes, Sequelize, Transaction } from 'sequelize';
 
 /**
  * Sequelize adds its error listener a moment after a connection opens, and an error before that would end the
@@ -34,6 +34,13 @@ export function getDatabase(): Sequelize {
 
 export function runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
   return getDatabase().transaction(operation);
+}
+
+/** Runs reads that all see the database as it was at the first one. */
+export function runSnapshotTransaction<Result>(
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return getDatabase().transaction({ isolationLevel: Transaction.ISOLATION_LEVELS.REPEATABLE_READ }, operation);
 }
 
 /** Runs one statement with `$name` bind parameters and returns its rows. */

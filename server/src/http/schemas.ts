@@ -8,6 +8,13 @@ export const textSchema = z.string().overwrite(sanitizeText).trim();
 
 export const idParamsSchema = z.object({ id: z.uuid() });
 
+/** ISO 8601 has a year 0, which PostgreSQL refuses. */
+export function hasStorableYear(isoText: string): boolean {
+  return isoText >= '1000';
+}
+
+export const calendarDateSchema = z.iso.date().refine(hasStorableYear, 'must have a year from 1000');
+
 export const errorSchema = z
   .object({
     code: z.enum(Object.keys(STATUS_BY_ERROR_CODE) as ErrorCode[]).meta({ id: 'ErrorCode' }),

@@ -2,6 +2,7 @@ import { ForeignKeyConstraintError } from 'sequelize';
 import type { Model, ModelStatic, Transaction, WhereOptions } from 'sequelize';
 
 import { ApiError } from '../../errors.ts';
+import { assertVersionCurrent } from '../../http/assert-version-current.ts';
 import type { AuditDetails } from '../../models/audit-event.ts';
 import type { User } from '../../models/user.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
@@ -27,13 +28,6 @@ export async function getRecord<Row extends Model>(
     throw new ApiError('not_found', `${model.name} ${id} does not exist`);
   }
   return record;
-}
-
-export function assertVersionCurrent(record: RecordReference, version: number): void {
-  if (record.version !== version) {
-    const message = `version must be ${record.version}, received ${version}`;
-    throw new ApiError('version_conflict', message, { currentVersion: record.version });
-  }
 }
 
 /** The first step of every update and deletion. */

@@ -1,11 +1,18 @@
-import { fromZonedTime } from 'date-fns-tz';
 import { z } from 'zod';
 
 import { queryRows } from '../../database/connection.ts';
-import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
+import {
+  bigintKeySchema,
+  buildPage,
+  decodeCursor,
+  timestampKeySchema,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { calendarDateSchema, textSchema } from '../../http/schemas.ts';
 import { AUDIT_CATEGORIES } from '../../models/audit-event.ts';
 import type { Environment } from '../../models/environment.ts';
+import { getDayEnd, getDayStart } from '../../text-processing/calendar-dates.ts';
 
 export const auditFilterSchema = z.object({
   category: z.enum(AUDIT_CATEGORIES).optional(),
@@ -32,7 +39,7 @@ export const auditEventSchema = z
 
 export type SerializedAuditEvent = z.infer<typeof auditEventSchema>;
 
-const cursorSchema = z.tuple([z.iso.datetime(), z.string().regex(/^\d{1,18}$/)]);
+const cursorSchema = z.tuple([timestampKeySchema, bigintKeySchema]);
 
 /** Each condition applies when its parameter has a value. */
 const CONDITIONS_BY_PARAMETER = {
@@ -54,8 +61,8 @@ export async function listAuditEvents(
   const parameters: Record<string, unknown> = {
     ...filter,
     environmentId: environment.id,
-    startTime: from && fromZonedTime(`${from}T00:00:00.000`, environment.timeZone),
-    endTime: to && fromZonedTime(`${to}T23:59:59.999`, environment.timeZone),
+    startTime: from && getDayStart(from, environment.timeZone),
+    endTime: to && getDayEnd(to, environment.timeZone),
     cursorTime,
     cursorId,
     rowCount: limit + 1,

@@ -1,7 +1,6 @@
 import { Op, type FindOptions } from 'sequelize';
-import { z } from 'zod';
 
-import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
+import { bigintKeySchema, buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { Comment } from '../../models/comment.ts';
 import type { Discussion } from '../../models/discussion.ts';
 import type { Document } from '../../models/document.ts';
@@ -9,11 +8,9 @@ import { Message } from '../../models/message.ts';
 import type { SerializedComment, SerializedMessage } from './schemas.ts';
 import { serializeComment, serializeMessage } from './serializers.ts';
 
-const postIdSchema = z.string().regex(/^\d{1,18}$/);
-
 function getPageOptions(parentCondition: Record<string, string>, { cursor, limit }: PageQuery): FindOptions {
   return {
-    where: { ...parentCondition, ...(cursor && { id: { [Op.lt]: decodeCursor(cursor, postIdSchema) } }) },
+    where: { ...parentCondition, ...(cursor && { id: { [Op.lt]: decodeCursor(cursor, bigintKeySchema) } }) },
     include: { association: 'author', attributes: ['id', 'displayName'] },
     order: [['id', 'DESC']],
     limit: limit + 1,

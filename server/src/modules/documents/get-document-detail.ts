@@ -1,9 +1,9 @@
-import { Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
 import type { z } from 'zod';
 
 import { getAllowedActions, type DocumentAction } from '../../access/get-allowed-actions.ts';
 import type { FieldDefinition } from '../../contract/field-values.ts';
-import { getDatabase } from '../../database/connection.ts';
+import { runSnapshotTransaction } from '../../database/connection.ts';
 import { DocumentFile } from '../../models/document-file.ts';
 import type { Document } from '../../models/document.ts';
 import type { Stage } from '../../models/stage.ts';
@@ -54,7 +54,7 @@ async function readWorkflowState(user: User, document: Document, transaction: Tr
     upcomingStageIds: getUpcomingStageIds(currentStage, stages),
     currentAssignees: openTasks.map(({ assignee }) => serializeUserReference(assignee)),
     currentUserTask: task ? serializeTask(task) : null,
-    forwardTargets: task ? await getForwardTargets(document, task.stage, transaction) : [],
+    forwardTargets: task ? await getForwardTargets([document], task.stage, transaction) : [],
   };
 }
 
@@ -85,8 +85,7 @@ async function readVersionedState(user: User, document: Document, transaction: T
 
 /** Loads everything that the detail screen shows. All that `version` covers comes from one database snapshot. */
 export async function getDocumentDetail(user: User, documentId: string): Promise<DocumentDetail> {
-  const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
-  const snapshot = await getDatabase().transaction({ isolationLevel }, async (transaction) => {
+  const snapshot = await runSnapshotTransaction(async (transaction) => {
     const document = await getReadableDocument(user, documentId, { transaction });
     return { document, state: await readVersionedState(user, document, transaction) };
   });

@@ -2,6 +2,7 @@ import type { FindOptions, Transaction } from 'sequelize';
 
 import { canReadFolder } from '../../access/folder-access.ts';
 import { ApiError } from '../../errors.ts';
+import { assertVersionCurrent } from '../../http/assert-version-current.ts';
 import { Document } from '../../models/document.ts';
 import { Folder } from '../../models/folder.ts';
 import type { User } from '../../models/user.ts';
@@ -46,6 +47,10 @@ export async function getReadableDocument(
   return document;
 }
 
+export function lockReadableDocument(user: User, documentId: string, transaction: Transaction): Promise<Document> {
+  return getReadableDocument(user, documentId, { transaction, lock: transaction.LOCK.NO_KEY_UPDATE });
+}
+
 export interface VersionedInput {
   documentId: string;
   version: number;
@@ -53,11 +58,7 @@ export interface VersionedInput {
 
 /** The first step of every document write: locks the row, then checks read access and `version`. */
 export async function lockDocument(user: User, input: VersionedInput, transaction: Transaction): Promise<Document> {
-  const lock = transaction.LOCK.NO_KEY_UPDATE;
-  const document = await getReadableDocument(user, input.documentId, { transaction, lock });
-  if (document.version !== input.version) {
-    const message = `version must be ${document.version}, received ${input.version}`;
-    throw new ApiError('version_conflict', message, { currentVersion: document.version });
-  }
+  const document = await lockReadableDocument(user, input.documentId, transaction);
+  assertVersionCurrent(document, input.version);
   return document;
 }

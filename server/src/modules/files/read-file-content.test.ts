@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
@@ -126,6 +128,17 @@ describe('OpenDocument text', () => {
     const content = createZip({ 'content.xml': `<office:body>${body}</office:body>` });
 
     expect(await extractText(`file.${extension}`, content)).toBe('Наказ\nпро відпустку');
+  });
+});
+
+describe('DOC text', () => {
+  it('has the paragraphs and the table rows', async () => {
+    // No dependency writes this format, so this is a stored file, saved by LibreOffice.
+    const content = await readFile(new URL('../../../test/supply-contract.doc', import.meta.url));
+
+    expect(await extractText('file.doc', content)).toBe(
+      'Договір поставки № K-118\nThe supplier delivers the equipment.\nПапір\t12',
+    );
   });
 });
 

@@ -1,3 +1,5 @@
+import pMap from 'p-map';
+
 import { ApiError } from '../../errors.ts';
 import { runFileTask } from '../files/run-file-task.ts';
 import { sanitizeFileName } from '../files/sanitize-file-name.ts';
@@ -32,14 +34,13 @@ export async function createScanFile(
     );
   }
 
-  const jpegs: Uint8Array[] = [];
-  for (let start = 0; start < pageCount; start += CONCURRENT_PAGE_COUNT) {
-    const batch = pagePaths
-      .slice(start, start + CONCURRENT_PAGE_COUNT)
-      .map((filePath, offset) => preparePage(filePath, pageCorners[start + offset] ?? null, start + offset + 1));
-    jpegs.push(...(await Promise.all(batch)));
-  }
-
+  const jpegs = await pMap(
+    pagePaths,
+    (filePath, index) => preparePage(filePath, pageCorners[index] ?? null, index + 1),
+    {
+      concurrency: CONCURRENT_PAGE_COUNT,
+    },
+  );
   const content = await runFileTask('buildImagePdf', jpegs);
   return {
     content,

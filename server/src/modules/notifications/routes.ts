@@ -1,4 +1,3 @@
-import { runTransaction } from '../../database/connection.ts';
 import { ApiError } from '../../errors.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { runIdempotentTransaction } from '../../http/idempotency.ts';
@@ -40,12 +39,12 @@ export const notificationRoutes = [
     access: 'user',
     params: idParamsSchema,
     response: unreadCountSchema,
-    async handle({ user, params }) {
+    async handle({ user, params, idempotencyKey }) {
       const where = { id: params.id, userId: [user.id] };
       if (!(await Notification.findOne({ where }))) {
         throw new ApiError('not_found', `user ${user.id} has no notification ${params.id}`);
       }
-      await runTransaction((transaction) => markNotificationsRead(where, transaction));
+      await runIdempotentTransaction(user, idempotencyKey, (transaction) => markNotificationsRead(where, transaction));
       return countUnreadNotifications(user);
     },
   }),
@@ -72,9 +71,11 @@ export const notificationRoutes = [
     path: '/devices',
     access: 'user',
     body: deviceSchema,
-    async handle({ user, session, body }) {
-      await Device.upsert({ sessionId: session.id, userId: user.id, token: body.token, registeredAt: new Date() });
-    },
+    handle: ({ user, session, body, idempotencyKey }) =>
+      runIdempotentTransaction(user, idempotencyKey, async (transaction) => {
+        const device = { sessionId: session.id, userId: user.id, token: body.token, registeredAt: new Date() };
+        await Device.upsert(device, { transaction });
+      }),
   }),
 
   defineRoute({
@@ -84,8 +85,9 @@ export const notificationRoutes = [
     path: '/devices/:token',
     access: 'user',
     params: deviceSchema,
-    async handle({ session, params }) {
-      await Device.destroy({ where: { sessionId: session.id, token: params.token } });
-    },
+    handle: ({ user, session, params, idempotencyKey }) =>
+      runIdempotentTransaction(user, idempotencyKey, async (transaction) => {
+        await Device.destroy({ where: { sessionId: session.id, token: params.token }, transaction });
+      }),
   }),
 ];

@@ -12,6 +12,18 @@ import { NOTIFICATION_ASSOCIATIONS, serializeNotification } from './serialize-no
 const EMAIL_DELAY_MINUTES = 10;
 const AWAITS_EMAIL_SQL = `kind = 'task' AND NOT read AND email_queued_at IS NULL`;
 
+/** A task decision locks the same rows in another order, so waiting for a lock here could deadlock with it. */
+const CLAIM_NOTIFICATIONS_SQL = `
+  WITH claimed AS (
+    UPDATE notifications SET email_queued_at = $now
+    WHERE id IN (
+      SELECT id FROM notifications
+      WHERE ${AWAITS_EMAIL_SQL}
+        AND user_id IN (SELECT user_id FROM notifications WHERE ${AWAITS_EMAIL_SQL} AND created_at <= $threshold)
+      FOR NO KEY UPDATE SKIP LOCKED)
+    RETURNING id, user_id)
+  SELECT user_id AS "userId", json_agg(id) AS "notificationIds" FROM claimed GROUP BY user_id`;
+
 const TEMPLATES: ListEmailTemplates = {
   en: { subject: 'Tasks waiting for you in Paraph', instruction: 'Open Paraph on your phone to review:' },
   uk: { subject: 'На вас чекають завдання в Paraph', instruction: 'Відкрийте Paraph на телефоні, щоб розглянути:' },
@@ -26,7 +38,7 @@ export const sendTaskEmailJob: Job<{ userId: string; notificationIds: string[] }
       return;
     }
     const notifications = await Notification.findAll({
-      where: { [Op.and]: [await getVisibilityCondition(user), { id: notificationIds, read: false }] },
+      where: { [Op.and]: [getVisibilityCondition(user), { id: notificationIds, read: false }] },
       include: NOTIFICATION_ASSOCIATIONS,
       order: ['createdAt'],
     });
@@ -48,12 +60,7 @@ export const queueTaskEmailsJob: Job = {
     runTransaction(async (transaction) => {
       const now = new Date();
       const payloads = await queryRows<{ userId: string; notificationIds: string[] }>(
-        `WITH queued AS (
-           UPDATE notifications SET email_queued_at = $now
-           WHERE ${AWAITS_EMAIL_SQL}
-             AND user_id IN (SELECT user_id FROM notifications WHERE ${AWAITS_EMAIL_SQL} AND created_at <= $threshold)
-           RETURNING id, user_id)
-         SELECT user_id AS "userId", json_agg(id) AS "notificationIds" FROM queued GROUP BY user_id`,
+        CLAIM_NOTIFICATIONS_SQL,
         { now, threshold: subMinutes(now, EMAIL_DELAY_MINUTES) },
         transaction,
       );

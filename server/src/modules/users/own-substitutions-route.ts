@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import { Op } from 'sequelize';
 import { z } from 'zod';
 
@@ -6,6 +5,7 @@ import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema, type Page } from '../../http/pagination.ts';
 import { Substitution } from '../../models/substitution.ts';
 import type { User } from '../../models/user.ts';
+import { getCalendarDate } from '../../text-processing/calendar-dates.ts';
 import { userReferenceSchema } from './schemas.ts';
 import { serializeUserReference } from './serialize-user.ts';
 
@@ -20,7 +20,7 @@ const ownSubstitutionSchema = z
   .meta({ id: 'OwnSubstitution' });
 
 async function listOwnSubstitutions(user: User): Promise<Page<z.infer<typeof ownSubstitutionSchema>>> {
-  const today = formatInTimeZone(new Date(), user.environment.timeZone, 'yyyy-MM-dd');
+  const today = getCalendarDate(new Date(), user.environment.timeZone);
   const substitutions = await Substitution.findAll({
     where: { endsOn: { [Op.gte]: today }, [Op.or]: [{ userId: user.id }, { substituteId: user.id }] },
     include: ['user', 'substitute'],

@@ -37,6 +37,15 @@ describe('PATCH /me', () => {
     expect(notifyPrefs).toEqual({ task: false, approval: true, comment: true, status: false });
   });
 
+  it('does not apply a replayed request over a later change', async () => {
+    const client = await createUserClient();
+    const sendFirstChange = () => client.patch('/me').set('Idempotency-Key', 'first').send({ phone: '111' });
+    await sendFirstChange();
+    await client.patch('/me').send({ phone: '222' });
+
+    expect((await sendFirstChange()).body.phone).toBe('222');
+  });
+
   it('ignores the fields that only an administrator sets', async () => {
     const client = await createUserClient();
 

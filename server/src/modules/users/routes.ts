@@ -1,5 +1,5 @@
-import { runTransaction } from '../../database/connection.ts';
 import { defineRoute } from '../../http/define-route.ts';
+import { runIdempotentTransaction } from '../../http/idempotency.ts';
 import { userSchema } from './schemas.ts';
 import { serializeUser } from './serialize-user.ts';
 import { profileChangesSchema, updateProfile } from './update-profile.ts';
@@ -23,7 +23,9 @@ export const userRoutes = [
     access: 'user',
     body: profileChangesSchema,
     response: userSchema,
-    handle: async ({ user, body }) =>
-      serializeUser(await runTransaction((transaction) => updateProfile(user, body, transaction))),
+    async handle({ user, body, idempotencyKey }) {
+      await runIdempotentTransaction(user, idempotencyKey, (transaction) => updateProfile(user, body, transaction));
+      return serializeUser(user);
+    },
   }),
 ];

@@ -23,11 +23,11 @@ export async function updateProfile(
   user: User,
   changes: z.infer<typeof profileChangesSchema>,
   transaction: Transaction,
-): Promise<User> {
+): Promise<void> {
   // The lock keeps concurrent changes of different notifyPrefs keys from overwriting each other.
   await user.reload({ include: 'environment', lock: { level: transaction.LOCK.NO_KEY_UPDATE, of: User }, transaction });
 
   const { phone = user.phone, language = user.language } = changes;
   const notifyPrefs = { ...user.notifyPrefs, ...changes.notifyPrefs };
-  return user.update({ phone: phone === '' ? null : phone, language, notifyPrefs }, { transaction });
+  await user.update({ phone: phone === '' ? null : phone, language, notifyPrefs }, { transaction });
 }

@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import { Op, type Transaction, type WhereOptions } from 'sequelize';
 
 import { getReaderCondition } from '../../access/folder-access.ts';
@@ -7,6 +6,7 @@ import { Environment } from '../../models/environment.ts';
 import type { Stage } from '../../models/stage.ts';
 import { Substitution } from '../../models/substitution.ts';
 import { User } from '../../models/user.ts';
+import { getCalendarDate } from '../../text-processing/calendar-dates.ts';
 
 export interface ExpectedAssignee {
   assigneeId: string;
@@ -19,10 +19,12 @@ function getEligibilityCondition(document: Document, stage: Stage): WhereOptions
   return { [Op.and]: [getReaderCondition(document.folder), { id: { [Op.notIn]: excludedUserIds } }] };
 }
 
-export function findEligibleRoleHolders(document: Document, stage: Stage, transaction?: Transaction): Promise<User[]> {
+/** Returns the holders of the stage's role who are eligible for at least one of `documents`. */
+export function findEligibleRoleHolders(documents: Document[], stage: Stage, transaction?: Transaction) {
+  const eligibilityConditions = documents.map((document) => getEligibilityCondition(document, stage));
   return User.findAll({
     attributes: ['id', 'displayName'],
-    where: { [Op.and]: [getEligibilityCondition(document, stage), { roles: { [Op.contains]: [stage.assigneeRole] } }] },
+    where: { roles: { [Op.contains]: [stage.assigneeRole] }, [Op.or]: eligibilityConditions },
     order: ['displayName', 'id'],
     transaction,
   });
@@ -38,10 +40,10 @@ export async function getExpectedAssignees(
   const { selectedAssigneeId } = document;
   const holders = selectedAssigneeId
     ? await User.findAll({ where: { [Op.and]: [eligibilityCondition, { id: selectedAssigneeId }] }, transaction })
-    : await findEligibleRoleHolders(document, stage, transaction);
+    : await findEligibleRoleHolders([document], stage, transaction);
 
   const { timeZone } = await Environment.findByPk(document.environmentId, { rejectOnEmpty: true, transaction });
-  const today = formatInTimeZone(new Date(), timeZone, 'yyyy-MM-dd');
+  const today = getCalendarDate(new Date(), timeZone);
   const substitutions = await Substitution.findAll({
     where: { userId: holders.map(({ id }) => id), startsOn: { [Op.lte]: today }, endsOn: { [Op.gte]: today } },
     include: { association: 'substitute', attributes: [], where: eligibilityCondition },

@@ -1,11 +1,12 @@
 import type { Transaction } from 'sequelize';
 import { z } from 'zod';
 
+import { assertVersionCurrent } from '../../../http/assert-version-current.ts';
 import { Environment } from '../../../models/environment.ts';
 import type { User } from '../../../models/user.ts';
 import { enqueueTaskReconciliation } from '../../tasks/reconciliation-jobs.ts';
 import { nameSchema, timeZoneSchema, versionShape, type RecordReference } from '../schemas.ts';
-import { assertVersionCurrent, saveRecord } from '../versioned-records.ts';
+import { saveRecord } from '../versioned-records.ts';
 
 export const environmentSettingsSchema = z.object({
   name: nameSchema,

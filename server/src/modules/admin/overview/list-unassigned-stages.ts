@@ -1,8 +1,8 @@
-import { literal, Op, type WhereOptions } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import { z } from 'zod';
 
 import { canReadFolder } from '../../../access/folder-access.ts';
-import { buildPage, decodeCursor, timestampCursorSchema, type Page, type PageQuery } from '../../../http/pagination.ts';
+import { findPage, timestampKeySchema, type Page, type PageQuery } from '../../../http/pagination.ts';
 import { Document } from '../../../models/document.ts';
 import type { Stage } from '../../../models/stage.ts';
 import { User } from '../../../models/user.ts';
@@ -66,18 +66,11 @@ function serializeUnassignedStage(document: Document, stage: Stage, activeUsers:
 
 /** Lists the running documents that have no open task, by due time. */
 export async function listUnassignedStages(environmentId: string, query: PageQuery): Promise<Page<UnassignedStage>> {
-  const conditions: WhereOptions<Document>[] = [{ environmentId, status: 'in_process' }, HAS_NO_OPEN_TASK];
-  if (query.cursor) {
-    const [dueAt, id] = decodeCursor(query.cursor, timestampCursorSchema);
-    conditions.push({ [Op.or]: [{ dueAt: { [Op.gt]: dueAt } }, { dueAt, id: { [Op.gt]: id } }] });
-  }
-  const documents = await Document.findAll({
-    where: { [Op.and]: conditions },
+  const page = await findPage(Document, query, {
+    where: { [Op.and]: [{ environmentId, status: 'in_process' }, HAS_NO_OPEN_TASK] },
     include: ['folder', 'currentStage'],
-    order: ['dueAt', 'id'],
-    limit: query.limit + 1,
+    sortOrder: { attribute: 'dueAt', direction: 'ASC', keySchema: timestampKeySchema },
   });
-  const page = buildPage(documents, query.limit, (document) => [document.dueAt, document.id]);
 
   const roles = page.items.flatMap(({ currentStage }) => currentStage?.assigneeRole ?? []);
   const users = await User.findAll({ where: { environmentId, active: true, roles: { [Op.overlap]: roles } } });

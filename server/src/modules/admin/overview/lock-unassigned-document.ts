@@ -1,12 +1,12 @@
 import type { Transaction } from 'sequelize';
 
 import { ApiError } from '../../../errors.ts';
+import { assertVersionCurrent } from '../../../http/assert-version-current.ts';
 import type { Document } from '../../../models/document.ts';
 import { Task } from '../../../models/task.ts';
 import type { User } from '../../../models/user.ts';
 import { lockEnvironmentDocument } from '../../documents/get-readable-document.ts';
 import type { RecordReference } from '../schemas.ts';
-import { assertVersionCurrent } from '../versioned-records.ts';
 
 /** Administrators intervene only in a stage that has no assignee. */
 export async function lockUnassignedDocument(

@@ -3,11 +3,12 @@ import { z } from 'zod';
 
 import { getReaderCondition } from '../../../access/folder-access.ts';
 import { MAX_EMAIL_LENGTH } from '../../../contract/admin-input.ts';
-import { buildPage, decodeCursor, pageQuerySchema, type Page } from '../../../http/pagination.ts';
+import { pageQuerySchema, type Page } from '../../../http/pagination.ts';
 import { textSchema } from '../../../http/schemas.ts';
 import { Folder } from '../../../models/folder.ts';
 import { Substitution } from '../../../models/substitution.ts';
-import { User } from '../../../models/user.ts';
+import type { User } from '../../../models/user.ts';
+import { searchUsers } from '../../users/search-users.ts';
 import { keySchema } from '../schemas.ts';
 import { getRecord } from '../versioned-records.ts';
 import type { adminUserSchema } from './schemas.ts';
@@ -24,10 +25,6 @@ type AdminUser = z.infer<typeof adminUserSchema>;
 
 async function buildConditions(administrator: User, query: UserQuery): Promise<WhereOptions<User>[]> {
   const conditions: WhereOptions<User>[] = [{ environmentId: administrator.environmentId }];
-  if (query.search) {
-    const pattern = { [Op.iLike]: `%${query.search.replace(/[\\%_]/g, '\\$&')}%` };
-    conditions.push({ [Op.or]: [{ displayName: pattern }, { email: pattern }] });
-  }
   if (query.role) {
     conditions.push({ roles: { [Op.contains]: [query.role] } });
   }
@@ -36,10 +33,6 @@ async function buildConditions(administrator: User, query: UserQuery): Promise<W
   }
   if (query.readableFolderId) {
     conditions.push(getReaderCondition(await getRecord(Folder, administrator, query.readableFolderId)));
-  }
-  if (query.cursor) {
-    const [displayName, id] = decodeCursor(query.cursor, z.tuple([textSchema, z.uuid()]));
-    conditions.push({ [Op.or]: [{ displayName: { [Op.gt]: displayName } }, { displayName, id: { [Op.gt]: id } }] });
   }
   return conditions;
 }
@@ -58,12 +51,7 @@ function serializeAdminUser(user: User, allSubstitutions: Substitution[]): Admin
 }
 
 export async function listUsers(administrator: User, query: UserQuery): Promise<Page<AdminUser>> {
-  const users = await User.findAll({
-    where: { [Op.and]: await buildConditions(administrator, query) },
-    order: ['displayName', 'id'],
-    limit: query.limit + 1,
-  });
-  const page = buildPage(users, query.limit, (user) => [user.displayName, user.id]);
+  const page = await searchUsers(await buildConditions(administrator, query), query.search ?? '', query);
   const substitutions = await Substitution.findAll({
     where: { userId: page.items.map(({ id }) => id) },
     include: 'substitute',

@@ -4,7 +4,9 @@ import { createAdministeredOrganisation, createDepartment, putUser } from '../..
 import { createClient, getOpenTask } from '../../../../test/client.ts';
 import { createContract, createEnvironment, createUser } from '../../../../test/factories.ts';
 import { runJobs } from '../../../../test/server.ts';
+import { ExchangeCode } from '../../../models/exchange-code.ts';
 import { User } from '../../../models/user.ts';
+import { createExchangeCode } from '../../auth/sso/exchange-codes.ts';
 
 const NEW_USER = {
   email: 'olena@example.test',
@@ -121,6 +123,15 @@ it('revokes the sessions of one user', async () => {
 
   const responses = await Promise.all(clients.map((userClient) => userClient.get('/me')));
   expect(responses.map(({ status }) => status)).toEqual([401, 401, 200]);
+});
+
+it('revokes an unused exchange code with the sessions', async () => {
+  const { client, member } = await createAdministeredOrganisation();
+  await createExchangeCode(member, 'challenge');
+
+  await client.delete(`/admin/users/${member.id}/sessions`);
+
+  expect(await ExchangeCode.count({ where: { userId: member.id } })).toBe(0);
 });
 
 it('lists users by name across pages', async () => {

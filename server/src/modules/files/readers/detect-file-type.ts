@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers';
 
 import { fileTypeFromFile } from 'file-type';
 
-import { FILE_FORMATS } from '../file-formats.ts';
+import { FILE_FORMATS, type FileFormat } from '../file-formats.ts';
 import type { FileProblem } from './file-reader.ts';
 import { isPlainText } from './text-reader.ts';
 
@@ -24,8 +24,8 @@ const OTHER_COMPOUND_FILE_EXTENSIONS = ['.xls', '.ppt', '.msg'];
 /** Mail gateways and signature containers put bytes before the PDF header, which PDF readers accept. */
 const PDF_HEADER_PATTERN = /^%PDF-|%PDF-\d\.\d\s*[\r\n]/;
 
-function findMimeTypeByExtension(extension: string): string | undefined {
-  return FILE_FORMATS.find((format) => format.extension === extension)?.mimeType;
+function findFormatByExtension(extension: string): FileFormat | undefined {
+  return FILE_FORMATS.find((format) => format.extension === extension);
 }
 
 /** DOC, XLS, PPT and every encrypted Office Open XML file share one container and differ in their stream names. */
@@ -34,7 +34,10 @@ async function detectCompoundFileType(filePath: string, extension: string): Prom
   const hasStream = (name: string) => content.includes(Buffer.from(`${name}\0`, 'utf16le'));
 
   if (hasStream('EncryptedPackage')) {
-    return { mimeType: findMimeTypeByExtension(extension) ?? COMPOUND_FILE_MIME_TYPE, problem: 'password_protected' };
+    return {
+      mimeType: findFormatByExtension(extension)?.mimeType ?? COMPOUND_FILE_MIME_TYPE,
+      problem: 'password_protected',
+    };
   }
   const isWordDocument = hasStream('WordDocument') && !OTHER_COMPOUND_FILE_EXTENSIONS.includes(extension);
   return { mimeType: isWordDocument ? 'application/msword' : COMPOUND_FILE_MIME_TYPE };
@@ -61,7 +64,7 @@ export async function detectFileType(filePath: string, fileName: string): Promis
   }
 
   const mimeType = signature?.mime ?? UNKNOWN_MIME_TYPE;
-  const namedFormat = FILE_FORMATS.find((format) => format.extension === extension);
+  const namedFormat = findFormatByExtension(extension);
   if (mimeType === 'application/zip' && namedFormat?.reader === 'office') {
     return { mimeType: namedFormat.mimeType };
   }
