@@ -2,6 +2,7 @@ import { addMinutes } from 'date-fns';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startFakeIdentityProvider } from '../../../../dev/sso/fake-identity-provider.ts';
+import { getRedirectUrl, submitLoginPage } from '../../../../dev/sso/submit-login-page.ts';
 import { createAnonymousClient, createTokenClient } from '../../../../test/client.ts';
 import { createEnvironment, createUser } from '../../../../test/factories.ts';
 import { runJobs, testServer } from '../../../../test/server.ts';
