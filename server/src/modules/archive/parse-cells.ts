@@ -11,7 +11,7 @@ const FIELD_PROBLEM_DESCRIPTIONS: Record<FieldProblem, string> = {
   required: 'a value is required',
   too_long: `a value must have at most ${MAX_FIELD_VALUE_LENGTH} characters`,
   invalid_number: 'not a number; write it as 1234.50',
-  ambiguous_number: 'the separator can mark thousands or decimals; remove it, or add a fourth decimal digit',
+  ambiguous_number: 'the separator is ambiguous; remove it if it marks thousands, or add a 0 if it marks decimals',
   invalid_date: 'not a date; write it as 31.12.2025 or 2025-12-31',
   ambiguous_date: 'the order of day and month is ambiguous; write it as 31.12.2025 or 2025-12-31',
   invalid_option: "not one of the field's options",

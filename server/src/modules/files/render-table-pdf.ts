@@ -1,7 +1,5 @@
 import { buffer } from 'node:stream/consumers';
 
-import PDFDocument from 'pdfkit';
-
 import { BOLD_FONT_PATH, REGULAR_FONT_PATH } from './render-text-pdf.ts';
 
 const MARGIN = 48;
@@ -59,12 +57,13 @@ function drawFooters(pdf: PDFKit.PDFDocument, footer: string): void {
     // Text inside the bottom margin would start a new page.
     pdf.page.margins.bottom = 0;
     const text = `${footer} · ${pageIndex + 1} / ${pageCount}`;
-    pdf.text(text, MARGIN, pdf.page.height - FOOTER_OFFSET, { align: 'center' });
+    pdf.fillColor(SECONDARY_COLOR).text(text, MARGIN, pdf.page.height - FOOTER_OFFSET, { align: 'center' });
   }
 }
 
 /** Renders titled tables as an A4 PDF with numbered pages. */
-export function renderTablePdf({ language, title, subtitle, tables, closingNotes, footer }: TablePdf): Promise<Buffer> {
+export async function renderTablePdf({ language, title, subtitle, tables, closingNotes, footer }: TablePdf) {
+  const { default: PDFDocument } = await import('pdfkit');
   const pdf = new PDFDocument({
     size: 'A4',
     margin: MARGIN,

@@ -34,7 +34,8 @@ function joinLines(text: string): string {
 
 function formatFieldValue({ dataType }: FieldDefinition, value: FieldValue, texts: SheetTexts): string {
   if (typeof value === 'number') {
-    return value.toLocaleString(texts.locale, { maximumFractionDigits: 15 });
+    const minimumFractionDigits = Number.isInteger(value) ? 0 : 2;
+    return value.toLocaleString(texts.locale, { minimumFractionDigits, maximumFractionDigits: 15 });
   }
   return dataType === 'date' ? formatInTimeZone(new Date(value), 'UTC', texts.datePattern) : value;
 }
