@@ -9,7 +9,8 @@ export function parseOptions<Schema extends z.ZodType>(command: Command, schema:
   }
   const lines = result.error.issues.map((issue) => {
     const option = command.options.find((candidate) => candidate.attributeName() === issue.path[0]);
-    return `error: option '${option?.flags}' is invalid: ${issue.message}`;
+    const isMissing = command.getOptionValue(String(issue.path[0])) === undefined;
+    return `error: option '${option?.flags}' is ${isMissing ? 'required' : `invalid: ${issue.message}`}`;
   });
   return command.error(lines.join('\n'));
 }
