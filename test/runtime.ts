@@ -6,8 +6,12 @@ import {createFakeServer} from './fake_server';
 import {createFakeServices} from './fake_services';
 
 const runtimes = [];
+const servers = [];
 
-afterEach(() => runtimes.splice(0).forEach((runtime) => runtime.stop()));
+afterEach(() => {
+    runtimes.splice(0).forEach((runtime) => runtime.stop());
+    servers.splice(0).forEach((server) => server.closeConnections());
+});
 
 /** Starts the real client, store and managers. A second call with the same services simulates an app restart. */
 export async function startRuntime(services) {
@@ -20,6 +24,7 @@ export async function startRuntime(services) {
 /** Starts a runtime on fake services and a fake server, signed in as `user` unless that is null. */
 export async function createTestRuntime({routes = {}, user = buildUser(), services: serviceOverrides = {}} = {}) {
     const server = createFakeServer({'POST /auth/verify': buildSession(user ?? undefined), ...routes});
+    servers.push(server);
     const services = createFakeServices(server, serviceOverrides);
     const runtime = await startRuntime(services);
     if (user) {

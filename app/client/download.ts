@@ -28,20 +28,31 @@ function readChunk(reader: ReadableStreamDefaultReader<Uint8Array<ArrayBuffer>>)
     return reader.read().catch(() => undefined);
 }
 
+/** Returns 0 for an unknown size. The Content-Length of a compressed response is not the size of its content. */
+function getExpectedByteCount({headers}: Response) {
+    return headers.has('Content-Encoding') ? 0 : Number(headers.get('Content-Length'));
+}
+
 /** Resolves with false, and stores nothing, when the stream ends early or the download is cancelled. */
-async function saveStream(files: FileService, stream: ByteStream, download: Download, onChunk: (size: number) => void) {
+async function saveStream(files: FileService, stream: ByteStream, expectedByteCount: number, download: Download) {
     const reader = stream.getReader();
     const writer = await files.createWriter(download.path);
     try {
-        for (let chunk = await readChunk(reader); chunk && !download.isCancelled(); chunk = await readChunk(reader)) {
-            if (chunk.done) {
-                await writer.commit();
-                return true;
-            }
+        let byteCount = 0;
+        let chunk = await readChunk(reader);
+        while (chunk?.value && !download.isCancelled()) {
             await writer.write(chunk.value);
-            onChunk(chunk.value.length);
+            byteCount += chunk.value.length;
+            download.onProgress(expectedByteCount > 0 ? byteCount / expectedByteCount : 0);
+            chunk = await readChunk(reader);
         }
-        return false;
+
+        // On Android, expo/fetch can end the stream of a failed connection without an error.
+        if (!chunk?.done || byteCount < expectedByteCount || download.isCancelled()) {
+            return false;
+        }
+        await writer.commit();
+        return true;
     } finally {
         await Promise.allSettled([reader.cancel(), writer.discard()]);
     }
@@ -61,18 +72,14 @@ export function sendDownloadRequest(
             return {error: convertErrorResponse(response.status, error)};
         }
 
-        const totalByteCount = Number(response.headers.get('Content-Length') ?? Infinity);
-        let receivedByteCount = 0;
-        const countChunk = (byteCount: number) => {
+        const onProgress = (fraction: number) => {
             restartTimeout();
-            receivedByteCount += byteCount;
-            download.onProgress(Math.min(receivedByteCount / totalByteCount, 1));
+            download.onProgress(fraction);
         };
 
         try {
-            const isSaved = await saveStream(files, stream, download, countChunk);
-            const code = signal.aborted ? 'request_timeout' : 'network_error';
-            return isSaved ? {data: download.path} : {error: {code}};
+            const isSaved = await saveStream(files, stream, getExpectedByteCount(response), {...download, onProgress});
+            return isSaved ? {data: download.path} : {error: {code: 'network_error'}};
         } catch (cause) {
             logError(`writing ${download.path} failed`, cause);
             return {error: {code: 'storage_failed'}};

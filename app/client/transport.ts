@@ -42,12 +42,16 @@ export async function runWithTimeout<Data>(
         timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     };
 
+    // When the connection fails before the first read, expo/fetch never settles that read, not even after an abort.
+    const timeoutResult = new Promise<Result<Data>>((resolve) => {
+        controller.signal.addEventListener('abort', () => resolve({error: {code: 'request_timeout'}}));
+    });
+
     restartTimeout();
     try {
-        return await send(controller.signal, restartTimeout);
+        return await Promise.race([timeoutResult, send(controller.signal, restartTimeout)]);
     } catch {
-        // expo/fetch wraps an abort in a generic error, so only the signal identifies a timeout.
-        return {error: {code: controller.signal.aborted ? 'request_timeout' : 'network_error'}};
+        return {error: {code: 'network_error'}};
     } finally {
         clearTimeout(timer);
     }

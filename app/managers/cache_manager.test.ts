@@ -3,7 +3,7 @@ import {signOut} from '@actions/remote/session';
 import {documentsApi} from '@client/rest/documents';
 import {tasksApi} from '@client/rest/tasks';
 import {MAX_DOCUMENT_ROW_BYTES, MIN_FREE_BYTES, PREFETCHED_FILES_BUDGET_BYTES} from '@constants/cache_limits';
-import {selectCacheEntries, selectRecentDocuments} from '@selectors/document_cache';
+import {selectCacheEntries, selectIsDocumentHidden, selectRecentDocuments} from '@selectors/document_cache';
 import {buildDocumentDetail, buildPage} from '@test/factories';
 import {ErrorReply} from '@test/fake_server';
 import {APPROVE_ROUTE, buildTaskAction, createDeferredRoute, restartApp} from '@test/offline';
@@ -14,6 +14,7 @@ const PREFETCH_ROUTE = 'GET /offline/documents/:id';
 const REVALIDATE_ROUTE = 'POST /offline/revalidate';
 const FILE = {id: 'file-1', previewKind: 'pdf', byteCount: 1000, pageCount: 1};
 const DOCUMENT = buildDocumentDetail({id: 'document-1', commentCount: 0, files: [FILE]});
+const OVERSIZED_DOCUMENT = {...DOCUMENT, title: 'a'.repeat(MAX_DOCUMENT_ROW_BYTES)};
 const REFETCH = {subscribe: false, forceRefetch: true};
 
 const waitForSync = () => jest.advanceTimersByTimeAsync(10);
@@ -66,6 +67,25 @@ describe('opened documents', () => {
         await openDocument(DOCUMENT);
 
         expect(await listFileIds()).toEqual([FILE.id]);
+    });
+
+    it('should keep the viewed files of a document that is too large to store', async () => {
+        const {services, openDocument, listFileIds} = await createCache();
+        await waitForSync();
+        await services.files.importFile('file:///preview.pdf', `cache/${DOCUMENT.id}/${FILE.id}/preview`);
+
+        await openDocument(OVERSIZED_DOCUMENT);
+
+        expect(await listFileIds()).toEqual([FILE.id]);
+    });
+
+    it('should show a document that is too large to store once access returns', async () => {
+        const {store, openDocument} = await createCache();
+        await openDocument(new ErrorReply(403, 'document_read_forbidden', {documentId: DOCUMENT.id}), DOCUMENT.id);
+
+        await openDocument(OVERSIZED_DOCUMENT);
+
+        expect(selectIsDocumentHidden(store.getState(), DOCUMENT.id)).toBe(false);
     });
 
     it('should keep only the last 50', async () => {

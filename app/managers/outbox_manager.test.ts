@@ -1,10 +1,11 @@
 import {discardOutboxItem, enqueueOutboxItem, retryOutboxItem} from '@actions/local/outbox';
-import {selectDecidedTaskIds, selectOutboxItems} from '@selectors/outbox';
+import {isEditableItem, selectDecidedTaskIds, selectOutboxItems} from '@selectors/outbox';
 import {buildSession} from '@test/factories';
 import {ErrorReply} from '@test/fake_server';
 import {
     APPROVE_ROUTE,
     buildCommentItem,
+    buildFileReplacement,
     buildTaskAction,
     createDeferredRoute,
     createScanItem,
@@ -15,6 +16,7 @@ import {createTestRuntime, startRuntime} from '@test/runtime';
 
 const SUPPLEMENT_ROUTE = 'POST /documents/:id/tasks/:taskId/supplement';
 const SCAN_ROUTE = 'POST /documents/scan';
+const FILE_ROUTE = 'POST /documents/:id/file';
 const SUPPLEMENT = buildTaskAction({action: 'supplement', metadata: {amount: 1}});
 const WRITE_RESULT = {documentId: 'document-1', version: 2};
 const SERVER_ERROR = new ErrorReply(500, 'internal_error');
@@ -46,6 +48,15 @@ describe('outbox retries', () => {
 
         expect(server.getRequests(APPROVE_ROUTE)).toHaveLength(count);
         expect(getStates()).toEqual(['failed']);
+    });
+
+    it.each([[SERVER_ERROR, false], [CONFLICT, true]])('should allow an edit after %j: %s', async (reply, expected) => {
+        const {enqueueItems, getItems} = await createOutbox({[APPROVE_ROUTE]: reply});
+
+        await enqueueItems(buildTaskAction());
+        await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+        expect(isEditableItem(getItems()[0])).toBe(expected);
     });
 
     it('should make no attempt while offline', async () => {
@@ -153,6 +164,14 @@ describe('outbox order', () => {
         expect(getStates()).toEqual(['failed', 'pending', 'sending']);
     });
 
+    it('should not approve the old file after its replacement failed', async () => {
+        const {enqueueItems, getStates} = await createOutbox({[FILE_ROUTE]: CONFLICT, [APPROVE_ROUTE]: WRITE_RESULT});
+
+        await enqueueItems(buildFileReplacement(), buildTaskAction());
+
+        expect(getStates()).toEqual(['failed', 'pending']);
+    });
+
     it('should run two uploads at a time without delaying a decision', async () => {
         const {handleRequest} = createDeferredRoute();
         const outbox = await createOutbox({[SCAN_ROUTE]: handleRequest, [APPROVE_ROUTE]: handleRequest});
@@ -173,6 +192,22 @@ describe('outbox versions', () => {
         await enqueueItems(SUPPLEMENT, buildTaskAction());
 
         expect(server.getRequests(APPROVE_ROUTE)).toMatchObject([{body: {version: 2}}]);
+    });
+
+    it('should send a decision with the version that a file replacement returned', async () => {
+        const {server, enqueueItems} = await createOutbox({...routes, [FILE_ROUTE]: WRITE_RESULT});
+
+        await enqueueItems(buildFileReplacement(), buildTaskAction());
+
+        expect(server.getRequests(APPROVE_ROUTE)).toMatchObject([{body: {version: 2}}]);
+    });
+
+    it('should send a file replacement with the version that a supplement returned', async () => {
+        const {server, enqueueItems} = await createOutbox({...routes, [FILE_ROUTE]: WRITE_RESULT});
+
+        await enqueueItems(SUPPLEMENT, buildFileReplacement());
+
+        expect(server.getRequests(FILE_ROUTE)).toMatchObject([{fields: {version: '2'}}]);
     });
 
     it('should apply an own write from before a restart to an action on the stored version', async () => {

@@ -10,6 +10,7 @@ import {buildCameraFrame, matchCorners, PAGE_CORNERS} from '@test/camera_frames'
 import {buildDocumentType, buildPage, buildSession} from '@test/factories';
 import {createFakeServer} from '@test/fake_server';
 import {fileSizesByUri} from '@test/native/expo_file_system';
+import {ImageManipulator} from '@test/native/expo_image_manipulator';
 import {installFakeNetwork} from '@test/native/network';
 import {emitNativeFrame, getCameraProps, useCameraPermission} from '@test/native/vision_camera';
 
@@ -118,6 +119,20 @@ describe('the app on native services', () => {
 
         expect(getParts('file')).toMatchObject([{byteCount: 5000}]);
         expect(getParts('fileName')).toMatchObject([{string: 'Рахунок №5.pdf'}]);
+    });
+
+    it('should delete a photo that cannot be compressed', async () => {
+        await openScan({status: 'authorized'});
+        fileSizesByUri.set('file:///cache/photo.jpg', 1000);
+        jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+        jest.spyOn(ImageManipulator, 'manipulate').mockImplementationOnce(() => {
+            throw new Error('out of memory');
+        });
+
+        await pressByTestId('scan.shutter.button');
+
+        await screen.findByTestId('snack_bar');
+        expect(fileSizesByUri.has('file:///cache/photo.jpg')).toBe(false);
     });
 
     it('should turn the torch on', async () => {

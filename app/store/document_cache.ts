@@ -1,5 +1,7 @@
 import {createEntityAdapter, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
+import {documentsApi} from '@client/rest/documents';
+
 import {sessionEnded} from './session';
 
 import type {CachedDocument} from '@typings/offline';
@@ -24,6 +26,10 @@ type CacheState = {
 
 const initialState = documentCacheAdapter.getInitialState<CacheState>({isLoaded: false, hiddenDocumentIds: []});
 
+function unhideDocument(state: CacheState, documentId: string) {
+    state.hiddenDocumentIds = state.hiddenDocumentIds.filter((id) => id !== documentId);
+}
+
 /** Mirrors the signed-in user's cached document rows. */
 export const documentCacheSlice = createSlice({
     name: 'documentCache',
@@ -37,7 +43,7 @@ export const documentCacheSlice = createSlice({
         },
         documentCached(state, {payload: entry}: PayloadAction<CacheEntry>) {
             documentCacheAdapter.setOne(state, entry);
-            state.hiddenDocumentIds = state.hiddenDocumentIds.filter((id) => id !== entry.id);
+            unhideDocument(state, entry.id);
         },
         documentHidden(state, {payload: documentId}: PayloadAction<string>) {
             state.hiddenDocumentIds.push(documentId);
@@ -47,6 +53,11 @@ export const documentCacheSlice = createSlice({
     },
     extraReducers(builder) {
         builder.addCase(sessionEnded, () => initialState);
+
+        // A document that is too large for a row is never cached.
+        builder.addMatcher(documentsApi.endpoints.getDocument.matchFulfilled, (state, {payload: document}) => {
+            unhideDocument(state, document.id);
+        });
     },
 });
 

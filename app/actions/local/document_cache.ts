@@ -87,7 +87,8 @@ export function cacheDocument(received: DocumentDetail, changes: EntryChanges): 
         const document = stored && stored.document.version > received.version ? stored.document : received;
         const entry = {...stored, ...changes, id: document.id, document, rowByteCount: getJsonByteCount(document)};
         if (!owner || entry.rowByteCount > MAX_DOCUMENT_ROW_BYTES) {
-            await dispatch(evictDocuments([document.id]));
+            // Evicting on each refetch would delete the files that are on screen.
+            await dispatch(evictDocuments(stored ? [stored.id] : []));
             return;
         }
 
