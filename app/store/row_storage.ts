@@ -25,11 +25,14 @@ function getKeyPrefix(owner: RowOwner, collection: Collection) {
     return `row/${owner.envHost}/${owner.id}/${collection}/`;
 }
 
+function getKeyCollection(key: string) {
+    return key.startsWith('row/') ? key.split('/')[3] : undefined;
+}
+
 /** Stores one record per storage key, scoped to a host and user. Unlike redux-persist, writes can be awaited. */
 export function createRowStorage(storage: EncryptedStorage) {
     async function listKeysOfAllOwners(collection: Collection) {
-        const keyPattern = new RegExp(`^${getKeyPrefix({envHost: '[^/]+', id: '[^/]+'}, collection)}`);
-        return (await storage.getAllKeys()).filter((key) => keyPattern.test(key));
+        return (await storage.getAllKeys()).filter((key) => getKeyCollection(key) === collection);
     }
 
     async function readRow<Name extends Collection>(key: string): Promise<RowTypes[Name] | undefined> {
