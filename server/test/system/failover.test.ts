@@ -6,6 +6,7 @@ import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 
 import { measureDurationMs } from '../../benchmarks/support/timing.ts';
 import { DocumentFile } from '../../src/models/document-file.ts';
+import { createOrganisation } from '../factories.ts';
 import { createTextImage } from '../sample-files.ts';
 import { testServer } from '../server.ts';
 import { createServerClient, uploadScan } from './server-client.ts';
@@ -108,4 +109,15 @@ it.for(Object.entries(FAULTS))('loses no write and no job after %s', async ([_na
   expect(servers.map(({ child }) => child.exitCode)).toEqual([null, null, null, null]);
   const repeatCount = load.requestCount - load.successCount;
   await annotate(`${storedDocuments.length} documents, ${repeatCount} repeated requests, resumed in ${resumeMs} ms`);
+});
+
+it('ends a busy worker on SIGTERM during a database outage', async () => {
+  const [worker] = await startCluster(['worker']);
+  await startLongJob(testServer, (await createOrganisation()).member);
+  await setConnectionLimit(0);
+  await dropConnections();
+
+  await worker.stop().finally(() => setConnectionLimit(-1));
+
+  expect(worker.child.exitCode).not.toBeNull();
 });
