@@ -82,6 +82,7 @@ export function createFakeServices(server, overrides = {}) {
         subscribeToLinks: createFakeLinks(null),
         datePicker: {presentation: 'dialog', pickDate: async (initialDate) => initialDate},
         copyText: async () => true,
+        playHapticFeedback: () => undefined,
         generateId: randomUUID,
         generateProofKey,
         getDeviceLanguage: () => 'en',

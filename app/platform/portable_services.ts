@@ -6,6 +6,7 @@ import {cipher} from './cipher';
 import {copyText} from './clipboard';
 import {subscribeToConnectivity, subscribeToForeground} from './device_state';
 import {pickFile} from './file_picker';
+import {playHapticFeedback} from './haptics';
 import {images} from './images';
 import {generateProofKey} from './proof_key';
 
@@ -21,6 +22,7 @@ export const portableServices = {
     images,
     pickFile,
     copyText,
+    playHapticFeedback,
     generateId: randomUUID,
     generateProofKey,
     getDeviceLanguage: () => getLocales()[0].languageCode,

@@ -3,6 +3,7 @@ import type {DatePickerService} from './date_picker';
 import type {DeviceSecurityService} from './device_security';
 import type {FilePicker} from './file_picker';
 import type {FileService} from './files';
+import type {HapticEvent} from './haptics';
 import type {NotificationService, PushGateway} from './notifications';
 import type {ProofKey, SsoWebViewComponent} from './sso';
 import type {Cipher, KeyValueStorage, ListableStorage} from './storage';
@@ -39,6 +40,7 @@ export type Services = {
     generateProofKey(): Promise<ProofKey>;
     getDeviceLanguage(): string | null;
     openSystemSettings(): Promise<void>;
+    playHapticFeedback(event: HapticEvent): void;
     subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe;
     subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
     subscribeToLinks(listener: (url: string) => void): Unsubscribe;
