@@ -1,8 +1,7 @@
 import supertest from 'supertest';
 
-import { runTransaction } from '../src/database/connection.ts';
+import { signIn } from '../dev/sign-in.ts';
 import { Task } from '../src/models/task.ts';
-import { createSession } from '../src/modules/auth/sessions.ts';
 import { testServer } from './server.ts';
 
 export function createAnonymousClient() {
@@ -15,7 +14,7 @@ export function createTokenClient(accessToken) {
 
 /** Returns a supertest agent that is signed in as `user`. */
 export async function createClient(user) {
-  const { accessToken } = await runTransaction((transaction) => createSession(user, transaction));
+  const { accessToken } = await signIn(user);
   return createTokenClient(accessToken);
 }
 
