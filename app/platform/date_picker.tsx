@@ -1,12 +1,12 @@
 import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
-import {lightFormat} from 'date-fns/lightFormat';
 import {Platform} from 'react-native';
+
+import {toCalendarDate} from '@utils/format';
 
 import type {CalendarProps, DatePickerService} from '@typings/platform/date_picker';
 
 // The native pickers work in the device's time zone. Local noon exists on every day, unlike midnight.
 const toLocalNoon = (date: string) => new Date(`${date}T12:00:00`);
-const toCalendarDate = (localTime: Date) => lightFormat(localTime, 'yyyy-MM-dd');
 
 function pickDate(initialDate: string) {
     return new Promise<string | undefined>((resolve) => {

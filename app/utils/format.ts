@@ -1,3 +1,5 @@
+import {lightFormat} from 'date-fns/lightFormat';
+
 import type {FieldValue} from '@contract/field-values';
 import type {FieldDefinition} from '@typings/api';
 import type {IntlShape} from 'react-intl';
@@ -7,6 +9,11 @@ export function formatDateTime(intl: IntlShape, isoTimestamp: string) {
     const date = new Date(isoTimestamp);
     const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
     return intl.formatDate(date, {year, month: 'short', day: 'numeric', hour: '2-digit', minute: '2-digit'});
+}
+
+/** Returns the day of `instant` in the device's time zone, as `YYYY-MM-DD`. */
+export function toCalendarDate(instant: Date) {
+    return lightFormat(instant, 'yyyy-MM-dd');
 }
 
 /** Formats `YYYY-MM-DD`. Parsing and formatting both use UTC, so the device's time zone cannot shift the day. */
