@@ -11,10 +11,8 @@ type Props = {
 const MAX_DISPLAYED_COUNT = 99;
 
 const useStyles = createStylesHook((theme) => ({
+    frame: {position: 'absolute', top: -6, left: '50%', width: 40, alignItems: 'flex-start', pointerEvents: 'none'},
     badge: {
-        position: 'absolute',
-        top: -5,
-        right: -10,
         minWidth: 18,
         paddingHorizontal: 4,
         paddingVertical: 1,
@@ -33,17 +31,19 @@ export function Badge({count}: Props) {
     return (
         <View
             aria-hidden={true}
-            style={styles.badge}
+            style={styles.frame}
         >
-            <AppText
-                size='caption'
-                color='lightLabel'
-                isBold={true}
-                allowFontScaling={false}
-                numberOfLines={1}
-            >
-                {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
-            </AppText>
+            <View style={styles.badge}>
+                <AppText
+                    size='caption'
+                    color='lightLabel'
+                    isBold={true}
+                    allowFontScaling={false}
+                    numberOfLines={1}
+                >
+                    {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+                </AppText>
+            </View>
         </View>
     );
 }

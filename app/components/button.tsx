@@ -11,7 +11,7 @@ type ButtonColors = {label: ThemeColor; fill?: ThemeColor; border?: ThemeColor};
 const VARIANTS = {
     filled: {label: 'lightLabel', fill: 'primary'},
     outlined: {label: 'link', border: 'link'},
-    tinted: {label: 'link', fill: 'primaryTint'},
+    tinted: {label: 'linkOnTint', fill: 'primaryTint'},
     link: {label: 'link'},
     destructive: {label: 'lightLabel', fill: 'errorFill'},
     destructiveTinted: {label: 'error', fill: 'errorTint'},
@@ -33,6 +33,7 @@ type Props = {
 
 const styles = StyleSheet.create({
     button: {
+        minWidth: 64,
         minHeight: 48,
         paddingHorizontal: 16,
         paddingVertical: 8,

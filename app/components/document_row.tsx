@@ -4,9 +4,10 @@ import {useIntl} from 'react-intl';
 import {useSelectableRow} from '@hooks/use_selectable_row';
 import {formatDateTime} from '@utils/format';
 
-import {AppText} from './app_text';
+import {DueTime} from './due_time';
 import {IconTile} from './icon_tile';
 import {ListRow} from './list_row';
+import {Caption} from './secondary_text';
 import {StatusTag} from './status_tag';
 
 import type {Document} from '@typings/api';
@@ -45,20 +46,8 @@ export const DocumentRow = memo(function DocumentRow(props: Props) {
             testID='document.row'
         >
             <StatusTag document={document}/>
-            <AppText
-                size='caption'
-                color='secondaryText'
-            >
-                {formatDateTime(intl, document.updatedAt)}
-            </AppText>
-            {showsDueTime && document.dueAt && (
-                <AppText
-                    size='caption'
-                    isBold={true}
-                >
-                    {intl.formatMessage({id: 'documents.due', defaultMessage: 'Due {dueTime}'}, {dueTime: formatDateTime(intl, document.dueAt)})}
-                </AppText>
-            )}
+            <Caption>{formatDateTime(intl, document.updatedAt)}</Caption>
+            {showsDueTime && document.dueAt && <DueTime dueAt={document.dueAt}/>}
         </ListRow>
     );
 });

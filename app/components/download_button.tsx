@@ -8,21 +8,20 @@ import {fileMessages} from '@i18n/file_messages';
 
 import {IconButton} from './icon_button';
 
-import type {DocumentFile} from '@typings/api';
+import type {ShareableFile} from '@client/rest/file_resources';
 
 type Props = {
-    documentId: string;
-    file: DocumentFile;
+    file: ShareableFile;
 };
 
 const styles = StyleSheet.create({
     indicator: {width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE},
 });
 
-export function DownloadButton({documentId, file}: Props) {
+export function DownloadButton({file}: Props) {
     const intl = useIntl();
     const theme = useTheme();
-    const [shareFile, isDownloading] = useShareFile(documentId, file);
+    const [shareFile, isDownloading] = useShareFile(file);
     const label = intl.formatMessage(fileMessages.downloadNamed, {fileName: file.fileName});
 
     if (isDownloading) {

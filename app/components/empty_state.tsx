@@ -1,4 +1,4 @@
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {createStylesHook} from '@context/theme';
 
@@ -23,11 +23,11 @@ const useStyles = createStylesHook((theme) => ({
         alignItems: 'center',
         justifyContent: 'center',
         gap: 12,
-        paddingHorizontal: 32,
-        paddingVertical: 56,
+        padding: 32,
         backgroundColor: theme.background,
     },
     text: {textAlign: 'center'},
+    buttons: {gap: 8, marginTop: 8},
 }));
 
 export function EmptyState({icon, title, description, children}: Props) {
@@ -55,7 +55,7 @@ export function EmptyState({icon, title, description, children}: Props) {
                     {description}
                 </AppText>
             )}
-            {children}
+            {children ? <View style={styles.buttons}>{children}</View> : null}
         </ScrollView>
     );
 }

@@ -1,13 +1,15 @@
 import {useIntl} from 'react-intl';
 
 import {formatError} from '@i18n/error_messages';
+import {toAppError} from '@utils/errors';
 
 import {Notice} from './notice';
 
+import type {SerializedError} from '@reduxjs/toolkit';
 import type {AppError} from '@typings/result';
 
 type Props = {
-    error: AppError | undefined;
+    error: AppError | SerializedError | undefined;
 };
 
 /** The inline error of a form. It renders nothing without an error. */
@@ -16,7 +18,7 @@ export function ErrorNotice({error}: Props) {
     return error && (
         <Notice
             tone='error'
-            text={formatError(intl, error)}
+            text={formatError(intl, toAppError(error))}
         />
     );
 }

@@ -1,12 +1,11 @@
 import {useIntl} from 'react-intl';
 
 import {useAppSelector} from '@hooks/store';
-import {commonMessages} from '@i18n/common_messages';
 import {formatError} from '@i18n/error_messages';
 import {selectIsOnline} from '@selectors/device';
 
-import {Button} from './button';
 import {EmptyState} from './empty_state';
+import {RetryButton} from './retry_button';
 
 import type {AppError} from '@typings/result';
 
@@ -34,12 +33,7 @@ export function ErrorState({error, onRetry}: Props) {
             title={intl.formatMessage({id: 'error_state.title', defaultMessage: 'Could not load'})}
             description={formatError(intl, error)}
         >
-            <Button
-                label={intl.formatMessage(commonMessages.retry)}
-                icon='refresh'
-                variant='tinted'
-                onPress={onRetry}
-            />
+            <RetryButton onPress={onRetry}/>
         </EmptyState>
     );
 }

@@ -6,12 +6,13 @@ import {formatByteCount} from '@utils/files';
 
 import {AppText} from './app_text';
 import {Icon} from './icon';
+import {Caption} from './secondary_text';
 
 import type {ReactNode} from 'react';
 
 type Props = {
     fileName: string;
-    byteCount: number;
+    byteCount?: number;
 
     /** Shown after the size. */
     note?: string;
@@ -41,7 +42,7 @@ export function FileRow({fileName, byteCount, note, trailing, onPress, testID}: 
     const intl = useIntl();
     const styles = useStyles();
     const icon = FILE_ICONS.find(({pattern}) => pattern.test(fileName));
-    const sizeText = formatByteCount(intl, byteCount);
+    const sizeText = byteCount === undefined ? undefined : formatByteCount(intl, byteCount);
 
     return (
         <View style={styles.frame}>
@@ -65,12 +66,7 @@ export function FileRow({fileName, byteCount, note, trailing, onPress, testID}: 
                     >
                         {fileName}
                     </AppText>
-                    <AppText
-                        size='caption'
-                        color='secondaryText'
-                    >
-                        {note ? `${sizeText} · ${note}` : sizeText}
-                    </AppText>
+                    <Caption>{[sizeText, note].filter(Boolean).join(' · ')}</Caption>
                 </View>
             </Pressable>
             {trailing}

@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
     tile: {width: 40, height: 40, borderRadius: 8, alignItems: 'center', justifyContent: 'center'},
 });
 
-export function IconTile({icon, color = 'link', backgroundColor = 'primaryTint'}: Props) {
+export function IconTile({icon, color = 'linkOnTint', backgroundColor = 'primaryTint'}: Props) {
     const theme = useTheme();
     return (
         <View style={[styles.tile, {backgroundColor: theme[backgroundColor]}]}>

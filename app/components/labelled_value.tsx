@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from './app_text';
+import {SecondaryText} from './secondary_text';
 
 type Props = {
     label: string;
@@ -16,13 +17,7 @@ const styles = StyleSheet.create({
 export function LabelledValue({label, value}: Props) {
     return (
         <View style={styles.row}>
-            <AppText
-                size='small'
-                color='secondaryText'
-                style={styles.label}
-            >
-                {label}
-            </AppText>
+            <SecondaryText style={styles.label}>{label}</SecondaryText>
             <AppText
                 size='small'
                 color='headerText'

@@ -5,6 +5,7 @@ import {createStylesHook} from '@context/theme';
 
 import {AppText} from './app_text';
 import {IconTile} from './icon_tile';
+import {SecondaryText} from './secondary_text';
 
 import type {ReactNode} from 'react';
 
@@ -83,15 +84,7 @@ function PressableRow(props: Props) {
                     >
                         {title}
                     </AppText>
-                    {Boolean(subtitle) && (
-                        <AppText
-                            size='small'
-                            color='secondaryText'
-                            numberOfLines={2}
-                        >
-                            {subtitle}
-                        </AppText>
-                    )}
+                    {Boolean(subtitle) && <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText>}
                     {body}
                     {children ? <View style={styles.details}>{children}</View> : null}
                 </View>

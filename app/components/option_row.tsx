@@ -4,6 +4,7 @@ import {createStylesHook} from '@context/theme';
 
 import {AppText} from './app_text';
 import {Icon, type IconName} from './icon';
+import {SecondaryText} from './secondary_text';
 
 type Props = {
     label: string;
@@ -51,14 +52,7 @@ export function OptionRow(props: Props) {
             )}
             <View style={styles.texts}>
                 <AppText color={isDestructive ? 'error' : 'text'}>{label}</AppText>
-                {description !== undefined && (
-                    <AppText
-                        size='small'
-                        color='secondaryText'
-                    >
-                        {description}
-                    </AppText>
-                )}
+                {description !== undefined && <SecondaryText>{description}</SecondaryText>}
             </View>
             {isChecked && (
                 <Icon

@@ -1,8 +1,10 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {GUTTER} from '@constants/theme';
 import {createStylesHook} from '@context/theme';
+
+import {BottomBar} from './bottom_bar';
 
 import type {PropsWithChildren} from 'react';
 
@@ -22,6 +24,6 @@ const useStyles = createStylesHook((theme) => ({
 /** Pins a screen's main actions above the bottom safe area. */
 export function ScreenFooter({children}: PropsWithChildren) {
     const styles = useStyles();
-    const insets = useSafeAreaInsets();
-    return <View style={[styles.footer, {paddingBottom: VERTICAL_PADDING + insets.bottom}]}>{children}</View>;
+    const paddingBottom = VERTICAL_PADDING + useSafeAreaInsets().bottom;
+    return <BottomBar style={[styles.footer, {paddingBottom}]}>{children}</BottomBar>;
 }

@@ -25,7 +25,9 @@ const useStyles = createStylesHook((theme) => ({
         borderTopWidth: StyleSheet.hairlineWidth,
         borderTopColor: theme.divider,
     },
-    header: {minHeight: 44, flexDirection: 'row', alignItems: 'center'},
+
+    // The margin aligns the label of a compact button with the gutter.
+    header: {minHeight: 44, flexDirection: 'row', alignItems: 'center', marginRight: -12},
     title: {flex: 1},
 }));
 

@@ -4,7 +4,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {createStylesHook} from '@context/theme';
 
 import {AppText} from './app_text';
-import {FormScrollView} from './form_scroll_view';
+import {FormScrollView} from './form/form_scroll_view';
 import {Logo} from './logo';
 
 import type {ReactNode} from 'react';

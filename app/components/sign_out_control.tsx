@@ -6,7 +6,7 @@ import {useAppDispatch, useAppSelector} from '@hooks/store';
 import {defineMessages} from '@i18n/define_messages';
 import {selectOutboxItems} from '@selectors/outbox';
 
-import {ConfirmSheet} from './confirm_sheet';
+import {ConfirmSheet} from './sheet/confirm_sheet';
 
 type Props = {
     renderButton: (buttonProps: {label: string; onPress: () => void}) => ReactNode;

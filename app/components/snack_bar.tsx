@@ -1,19 +1,28 @@
-import {useEffect, useState, type PropsWithChildren} from 'react';
-import {AccessibilityInfo, Pressable, StyleSheet, View} from 'react-native';
+import {useEffect, useReducer, useState, type PropsWithChildren} from 'react';
+import {AccessibilityInfo, Pressable, StyleSheet, useWindowDimensions, View, type ViewStyle} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {GUTTER, MAX_CONTENT_WIDTH} from '@constants/theme';
-import {SnackBarContext, type SnackBarMessage} from '@context/snack_bar';
+import {SnackBarContext, SnackBarOffsetContext, type SnackBarMessage} from '@context/snack_bar';
 import {useTheme} from '@context/theme';
+import {useAppSelector} from '@hooks/store';
+import {selectIsAppLocked} from '@selectors/app_lock';
 
 import {AppText} from './app_text';
 import {Icon} from './icon';
 
+type Props = {
+    message: SnackBarMessage;
+
+    /** The total height of the bottom views that the snack bar must not cover. */
+    offset: number;
+    onClose: () => void;
+};
+
 const DURATION_MS = 3000;
 const DURATION_WITH_ACTION_MS = 6000;
-
-/** Clears the tab bar and the floating button above it. */
-const BOTTOM_OFFSET = 144;
+const MARGIN = 8;
 
 const TONES = {
     success: {icon: 'check', fill: 'success', label: 'darkLabel'},
@@ -22,7 +31,15 @@ const TONES = {
 } as const;
 
 const styles = StyleSheet.create({
-    container: {position: 'absolute', left: GUTTER, right: GUTTER, alignItems: 'center', pointerEvents: 'box-none'},
+    container: {
+        position: 'absolute',
+        top: 0,
+        left: GUTTER,
+        right: GUTTER,
+        bottom: 0,
+        alignItems: 'center',
+        pointerEvents: 'box-none',
+    },
     bar: {
         width: '100%',
         maxWidth: MAX_CONTENT_WIDTH,
@@ -37,15 +54,27 @@ const styles = StyleSheet.create({
     pressed: {opacity: 0.6},
 });
 
-function SnackBar({message: {text, tone, action}, onClose}: {message: SnackBarMessage; onClose: () => void}) {
-    const theme = useTheme();
+/** The snack bar moves to the top of the window when `offset` leaves no room at the bottom. */
+function usePositionStyle(offset: number): ViewStyle {
     const insets = useSafeAreaInsets();
+    const windowHeight = useWindowDimensions().height;
+    const keyboardHeight = useKeyboardState(({isVisible, height}) => (isVisible ? height : 0));
+
+    if (offset >= windowHeight) {
+        return {marginTop: insets.top + MARGIN};
+    }
+    return {marginTop: 'auto', marginBottom: keyboardHeight + Math.max(offset, insets.bottom) + MARGIN};
+}
+
+function SnackBar({message: {text, tone, action}, offset, onClose}: Props) {
+    const theme = useTheme();
+    const positionStyle = usePositionStyle(offset);
     const {icon, fill, label} = TONES[tone];
 
     return (
-        <View style={[styles.container, {bottom: BOTTOM_OFFSET + insets.bottom}]}>
+        <View style={styles.container}>
             <View
-                style={[styles.bar, {backgroundColor: theme[fill]}]}
+                style={[styles.bar, positionStyle, {backgroundColor: theme[fill]}]}
                 testID='snack_bar'
             >
                 <Icon
@@ -86,22 +115,30 @@ function SnackBar({message: {text, tone, action}, onClose}: {message: SnackBarMe
 
 export function SnackBarProvider({children}: PropsWithChildren) {
     const [message, setMessage] = useState<SnackBarMessage>();
+    const [offset, addOffset] = useReducer((total: number, change: number) => total + change, 0);
+    const isAppLocked = useAppSelector(selectIsAppLocked);
+
+    useEffect(() => {
+        if (message && !isAppLocked) {
+            AccessibilityInfo.announceForAccessibility(message.text);
+        }
+    }, [isAppLocked, message]);
 
     useEffect(() => {
         if (!message) {
             return undefined;
         }
-        AccessibilityInfo.announceForAccessibility(message.text);
         const timer = setTimeout(() => setMessage(undefined), message.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
         return () => clearTimeout(timer);
     }, [message]);
 
     return (
         <SnackBarContext value={setMessage}>
-            {children}
+            <SnackBarOffsetContext value={addOffset}>{children}</SnackBarOffsetContext>
             {message && (
                 <SnackBar
                     message={message}
+                    offset={offset}
                     onClose={() => setMessage(undefined)}
                 />
             )}

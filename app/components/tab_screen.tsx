@@ -1,5 +1,5 @@
-import {NotificationBell} from './notification_bell';
-import {OutboxButton} from './outbox_button';
+import {NotificationBell} from './notifications/notification_bell';
+import {OutboxButton} from './outbox/outbox_button';
 import {Screen, type ScreenProps} from './screen';
 
 /** The frame of a tab. The header buttons that all tabs share follow the tab's own `actions`. */

@@ -6,7 +6,7 @@ import {AppText} from './app_text';
 
 const TONES = {
     neutral: {label: 'text', fill: 'chip'},
-    info: {label: 'link', fill: 'primaryTint'},
+    info: {label: 'linkOnTint', fill: 'primaryTint'},
     success: {label: 'text', fill: 'successTint'},
     warning: {label: 'text', fill: 'warningTint'},
     error: {label: 'error', fill: 'errorTint'},

@@ -13,9 +13,10 @@ const LIGHT_PALETTE = {
     pressedBackground: '#e8eaed',
     primary: '#1c58d9',
     link: '#1c58d9',
+    linkOnTint: '#1c58d9',
     error: '#c43133',
     highlightBackground: '#7ff0f0',
-    highlightText: '#0d6e6e',
+    highlightText: '#0b6363',
 };
 
 const DARK_PALETTE: typeof LIGHT_PALETTE = {
@@ -29,6 +30,7 @@ const DARK_PALETTE: typeof LIGHT_PALETTE = {
     pressedBackground: '#2a2a2a',
     primary: '#386fe5',
     link: '#5d89ea',
+    linkOnTint: '#86a8f2',
     error: '#fa5151',
     highlightBackground: '#0d6e6e',
     highlightText: '#a4f4f4',
@@ -39,6 +41,9 @@ function buildTheme(palette: typeof LIGHT_PALETTE) {
         ...palette,
         success: '#3db887',
         warning: '#f5ab07',
+        pdfFile: '#ed522a',
+        documentFile: '#338aff',
+        spreadsheetFile: '#1ca660',
 
         // A fill under a white label. The dark theme's `error` is too light for that.
         errorFill: LIGHT_PALETTE.error,
@@ -49,7 +54,7 @@ function buildTheme(palette: typeof LIGHT_PALETTE) {
         border: applyOpacity(palette.text, 0.16),
         disabled: applyOpacity(palette.text, 0.32),
         secondaryText: applyOpacity(palette.text, 0.8),
-        primaryTint: applyOpacity(palette.primary, 0.1),
+        primaryTint: applyOpacity(palette.primary, palette.isDark ? 0.18 : 0.1),
         errorTint: applyOpacity(palette.error, 0.08),
         successTint: applyOpacity('#3db887', 0.18),
         warningTint: applyOpacity('#f5ab07', 0.18),

@@ -5,7 +5,7 @@ import {StyleSheet, useColorScheme} from 'react-native';
 import {THEMES, type Theme} from '@constants/theme';
 import {useAppSelector} from '@hooks/store';
 
-const ThemeContext = createContext(THEMES.light);
+export const ThemeContext = createContext(THEMES.light);
 
 export function ThemeProvider({children}: PropsWithChildren) {
     const preference = useAppSelector((state) => state.settings.theme);

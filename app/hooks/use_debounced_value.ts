@@ -1,5 +1,7 @@
 import {useEffect, useState} from 'react';
 
+export const SEARCH_DEBOUNCE_MS = 300;
+
 /** Returns the last `value` that stayed unchanged for `delayMs`. */
 export function useDebouncedValue<Value>(value: Value, delayMs: number) {
     const [debouncedValue, setDebouncedValue] = useState(value);

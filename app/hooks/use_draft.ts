@@ -1,11 +1,8 @@
-import {useIntl} from 'react-intl';
-
 import {deleteDraft, saveDraft, submitDraft} from '@actions/local/drafts';
-import {useSnackBar} from '@context/snack_bar';
-import {formatError} from '@i18n/error_messages';
 import {selectDraft} from '@selectors/drafts';
 
 import {useAppDispatch, useAppSelector, useAppStore} from './store';
+import {useErrorSnackBar} from './use_error_snack_bar';
 
 import type {RootState} from '@store/create_store';
 import type {DraftValue} from '@typings/offline';
@@ -16,10 +13,9 @@ import type {NewOutboxItem, OutboxItem} from '@typings/outbox';
  * With `editedItem`, the form gets a separate draft, and `enqueueDraft` replaces that item.
  */
 export function useDraft<Value extends DraftValue>(formId: string, initialValue: Value, editedItem?: OutboxItem) {
-    const intl = useIntl();
     const store = useAppStore();
     const dispatch = useAppDispatch();
-    const showSnackBar = useSnackBar();
+    const showError = useErrorSnackBar();
     const draftId = editedItem ? `edit/${editedItem.id}` : formId;
     const selectValue = (state: RootState) => selectDraft(state, draftId)?.value as Value | undefined;
     const value = useAppSelector(selectValue) ?? initialValue;
@@ -28,7 +24,7 @@ export function useDraft<Value extends DraftValue>(formId: string, initialValue:
         const newValue = typeof update === 'function' ? update(selectValue(store.getState()) ?? initialValue) : update;
         const {error} = await dispatch(saveDraft(draftId, newValue, editedItem?.id));
         if (error) {
-            showSnackBar({tone: 'error', text: formatError(intl, error)});
+            showError(error);
         }
     }
 

@@ -1,5 +1,6 @@
 import {useIntl} from 'react-intl';
 
+import {useServices} from '@context/services';
 import {useSnackBar} from '@context/snack_bar';
 import {MAX_BULK_ITEM_COUNT} from '@contract/limits';
 import {selectIsDocumentSelected, selectSelectedDocuments} from '@selectors/selection';
@@ -19,6 +20,7 @@ export function useSelectableRow(document: Document, isSelectable = true, onOpen
     const store = useAppStore();
     const navigation = useAppNavigation();
     const showSnackBar = useSnackBar();
+    const {playHapticFeedback} = useServices();
     const isSelected = useAppSelector((state) => selectIsDocumentSelected(state, document.id));
 
     const getSelectedCount = () => selectSelectedDocuments(store.getState()).length;
@@ -41,6 +43,9 @@ export function useSelectableRow(document: Document, isSelectable = true, onOpen
     return {
         isSelected,
         onPress: () => (getSelectedCount() > 0 ? toggleSelection() : openDocument()),
-        onLongPress: toggleSelection,
+        onLongPress() {
+            playHapticFeedback('selection');
+            toggleSelection();
+        },
     };
 }

@@ -1,24 +1,20 @@
-import {useIntl} from 'react-intl';
-
 import {shareDocumentFile} from '@actions/remote/files';
-import {useSnackBar} from '@context/snack_bar';
-import {formatError} from '@i18n/error_messages';
 
 import {useAppDispatch} from './store';
+import {useErrorSnackBar} from './use_error_snack_bar';
 import {useSubmit} from './use_submit';
 
-import type {DocumentFile} from '@typings/api';
+import type {ShareableFile} from '@client/rest/file_resources';
 
 /** Returns the function that downloads and shares `file`, and whether it is running. */
-export function useShareFile(documentId: string, file: DocumentFile) {
-    const intl = useIntl();
+export function useShareFile(file: ShareableFile) {
     const dispatch = useAppDispatch();
-    const showSnackBar = useSnackBar();
+    const showError = useErrorSnackBar();
 
     return useSubmit(async () => {
-        const {error} = await dispatch(shareDocumentFile(documentId, file));
+        const {error} = await dispatch(shareDocumentFile(file));
         if (error) {
-            showSnackBar({tone: 'error', text: formatError(intl, error)});
+            showError(error);
         }
     });
 }

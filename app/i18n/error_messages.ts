@@ -40,7 +40,7 @@ const messages = defineMessages({
     sso_failed: {id: 'error.sso_failed', defaultMessage: 'The sign-in did not finish, or it took too long. Try again.'},
     sso_provider_unavailable: {id: 'error.sso_provider_unavailable', defaultMessage: 'Your organisation’s sign-in page is not responding. Try again in a moment.'},
     sso_required: {id: 'error.sso_required', defaultMessage: 'Your organisation now uses single sign-on. Go back and sign in again.'},
-    status_conflict: {id: 'error.status_conflict', defaultMessage: 'This is not possible in the current status of the document.'},
+    status_conflict: {id: 'error.status_conflict', defaultMessage: 'The document’s current status does not allow this.'},
     storage_failed: {id: 'error.storage_failed', defaultMessage: 'Could not save on this device. Free up some space and try again.'},
     supplement_empty: {id: 'error.supplement_empty', defaultMessage: 'Attach a file or change a field.'},
     task_not_assigned: {id: 'error.task_not_assigned', defaultMessage: 'This task is not assigned to you.'},

@@ -1,6 +1,7 @@
 import {defineMessages} from './define_messages';
 
 export const fileMessages = defineMessages({
+    approvalSheet: {id: 'file.approval_sheet', defaultMessage: 'Approval sheet'},
     download: {id: 'file.download', defaultMessage: 'Download'},
     downloadNamed: {id: 'file.download_named', defaultMessage: 'Download {fileName}'},
     textPending: {id: 'file.text_pending', defaultMessage: 'Reading the text…'},

@@ -4,7 +4,8 @@ import uk from '@assets/i18n/uk.json';
 import {getIntl} from './get_intl';
 
 function getArgumentNamesById(catalogue) {
-    const getArgumentNames = (message) => new Set(message.match(/(?<=\{)[a-z]\w*(?=[,}])/g));
+    // A branch such as `} other {after}` is text, not an argument.
+    const getArgumentNames = (message) => new Set(message.match(/(?<=\{)(?<!\} other \{)[a-z]\w*(?=[,}])/g));
     return Object.fromEntries(Object.entries(catalogue).map(([id, message]) => [id, getArgumentNames(message)]));
 }
 

@@ -7,6 +7,7 @@ import type {IntlShape} from 'react-intl';
 const messages = defineMessages({
     scan: {id: 'outbox.kind.scan', defaultMessage: 'Scan, {pageCount, plural, one {# page} other {# pages}}'},
     upload: {id: 'outbox.kind.upload', defaultMessage: 'File upload'},
+    fileReplacement: {id: 'outbox.kind.file_replacement', defaultMessage: 'File replacement'},
     comment: {id: 'outbox.kind.comment', defaultMessage: 'Comment: {body}'},
     message: {id: 'outbox.kind.message', defaultMessage: 'Message: {body}'},
     approve: {id: 'outbox.kind.approve', defaultMessage: 'Approval'},
@@ -24,6 +25,7 @@ export function describeOutboxItem(intl: IntlShape, item: OutboxItem) {
     switch (item.kind) {
         case 'scan':
         case 'upload':
+        case 'fileReplacement':
             return intl.formatMessage(messages[item.kind], {pageCount: item.files.length});
         case 'comment':
         case 'message':

@@ -3,8 +3,9 @@ import {useContext, useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
 import {useMarkNotificationReadMutation} from '@client/rest/notifications';
-import {NotificationBanner} from '@components/notification_banner';
+import {NotificationBanner} from '@components/notifications/notification_banner';
 import {useAppDispatch, useAppSelector} from '@hooks/store';
+import {selectIsAppLocked} from '@selectors/app_lock';
 import {bannerChanged, pendingLinkChanged} from '@store/notifications';
 import {buildNotificationLink} from '@utils/links';
 import {isLinkToRoute} from '@utils/parse_link';
@@ -56,5 +57,6 @@ function TimedBanner({notification}: {notification: Notification}) {
 /** Shows the latest live notification over the current screen. */
 export function NotificationOverlay() {
     const notification = useAppSelector((state) => state.notifications.bannerNotification);
-    return notification && <TimedBanner notification={notification}/>;
+    const isAppLocked = useAppSelector(selectIsAppLocked);
+    return notification && !isAppLocked && <TimedBanner notification={notification}/>;
 }

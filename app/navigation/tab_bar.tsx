@@ -3,6 +3,7 @@ import {Pressable, View} from 'react-native';
 
 import {AppText} from '@components/app_text';
 import {Badge} from '@components/badge';
+import {BottomBar} from '@components/bottom_bar';
 import {Icon} from '@components/icon';
 import {createStylesHook} from '@context/theme';
 import {useInbox} from '@hooks/use_inbox';
@@ -26,7 +27,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
     const taskCount = useInbox().data?.length ?? 0;
 
     return (
-        <View
+        <BottomBar
             role='tablist'
             style={[styles.bar, {paddingBottom: insets.bottom}]}
         >
@@ -66,6 +67,6 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
                     </Pressable>
                 );
             })}
-        </View>
+        </BottomBar>
     );
 }

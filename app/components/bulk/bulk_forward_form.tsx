@@ -8,7 +8,7 @@ import {resolveForwardChoice, type ForwardChoice} from '@utils/forward_choice';
 
 import {AppText} from '../app_text';
 import {Button} from '../button';
-import {ForwardFields} from '../forward_fields';
+import {ForwardFields} from '../form/forward_fields';
 import {Notice} from '../notice';
 import {QueryView} from '../query_view';
 
@@ -17,7 +17,7 @@ import {buildBulkItems, type BulkFormProps} from './bulk_form';
 import type {BulkRequest, ForwardGroup} from '@typings/api';
 
 const messages = defineMessages({
-    group: {id: 'bulk.forward_group', defaultMessage: '{stageName} · {documentCount, plural, one {# document} other {# documents}}'},
+    group: {id: 'bulk.forward_group', defaultMessage: '{typeName}: {stageName} · {documentCount, plural, one {# document} other {# documents}}'},
     skipped: {id: 'bulk.forward_skipped', defaultMessage: 'You cannot forward {skippedCount, number} of the selected documents: there is no task for you, or nobody to forward it to.'},
 });
 
@@ -49,13 +49,14 @@ export function BulkForwardForm({documents, isSubmitting, onSubmit}: BulkFormPro
 
     function renderGroup(group: ForwardGroup) {
         const {stageId, stageName, documentIds, targets} = group;
+        const typeName = documents.find(({id}) => documentIds.includes(id))?.typeName;
         return (
             <Fragment key={stageId}>
                 <AppText
                     role='heading'
                     isBold={true}
                 >
-                    {intl.formatMessage(messages.group, {stageName, documentCount: documentIds.length})}
+                    {intl.formatMessage(messages.group, {typeName, stageName, documentCount: documentIds.length})}
                 </AppText>
                 <ForwardFields
                     targets={targets}

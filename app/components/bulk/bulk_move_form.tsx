@@ -4,7 +4,7 @@ import {useIntl} from 'react-intl';
 import {actionMessages} from '@i18n/action_messages';
 
 import {Button} from '../button';
-import {FolderField} from '../folder_field';
+import {FolderField} from '../form/folder_field';
 
 import {buildBulkItems, type BulkFormProps} from './bulk_form';
 

@@ -9,7 +9,7 @@ import {formatFieldProblem} from '@i18n/field_problem_messages';
 import {AppText} from '../app_text';
 import {Button} from '../button';
 import {Icon} from '../icon';
-import {Sheet} from '../sheet';
+import {Sheet} from '../sheet/sheet';
 
 import type {BulkItemResult, Document} from '@typings/api';
 

@@ -11,8 +11,8 @@ import {defineMessages} from '@i18n/define_messages';
 
 import {AppText} from '../app_text';
 import {ErrorNotice} from '../error_notice';
-import {FormSheet} from '../form_sheet';
 import {OptionRow} from '../option_row';
+import {FormSheet} from '../sheet/form_sheet';
 
 import {BulkForwardForm} from './bulk_forward_form';
 import {BulkMoveForm} from './bulk_move_form';

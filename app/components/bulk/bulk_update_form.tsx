@@ -1,16 +1,15 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 
 import {parseMetadata} from '@contract/field-values';
 import {useDocumentTypes} from '@hooks/use_document_types';
 import {defineMessages} from '@i18n/define_messages';
 
 import {Button} from '../button';
-import {MetadataField} from '../metadata_field';
+import {MetadataField} from '../form/metadata_field';
+import {SelectField} from '../form/select_field';
 import {Notice} from '../notice';
 import {QueryView} from '../query_view';
-import {SelectField} from '../select_field';
 
 import {buildBulkItems, type BulkFormProps} from './bulk_form';
 
@@ -26,10 +25,6 @@ const messages = defineMessages({
     noFields: {id: 'bulk.no_fields', defaultMessage: 'These documents have no fields.'},
     set: {id: 'bulk.set_field', defaultMessage: 'Set in all selected'},
     clear: {id: 'bulk.clear_field', defaultMessage: 'Clear in all selected'},
-});
-
-const styles = StyleSheet.create({
-    form: {gap: 20, paddingTop: 8},
 });
 
 /** Returns each field that at least one document has. A document without the field is reported as a failure. */
@@ -92,7 +87,7 @@ export function BulkUpdateForm(props: Props) {
                     text={intl.formatMessage(messages.noFields)}
                 />
             ) : (
-                <View style={styles.form}>
+                <>
                     <SelectField
                         label={intl.formatMessage(messages.field)}
                         options={fields.map(({key, label}) => ({value: key, label}))}
@@ -107,7 +102,7 @@ export function BulkUpdateForm(props: Props) {
                             field={field}
                         />
                     )}
-                </View>
+                </>
             ))}
         </QueryView>
     );

@@ -13,6 +13,7 @@ import {selectSelectedDocuments} from '@selectors/selection';
 import {selectionCleared} from '@store/selection';
 
 import {AppText} from '../app_text';
+import {BottomBar} from '../bottom_bar';
 import {Button} from '../button';
 import {IconButton} from '../icon_button';
 
@@ -68,7 +69,7 @@ export function SelectionBar({hasBottomInset = false}: Props) {
     useHardwareBack(clearSelection, isVisible);
 
     return isVisible && (
-        <View
+        <BottomBar
             style={[styles.bar, hasBottomInset && {paddingBottom: VERTICAL_PADDING + insets.bottom}]}
             testID='selection.bar'
         >
@@ -99,6 +100,6 @@ export function SelectionBar({hasBottomInset = false}: Props) {
                     onDone={clearSelection}
                 />
             )}
-        </View>
+        </BottomBar>
     );
 }

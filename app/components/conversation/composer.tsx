@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {TextInput, View} from 'react-native';
 
@@ -40,7 +40,7 @@ const useStyles = createStylesHook((theme) => ({
         paddingBottom: 11,
         borderWidth: 1,
         borderRadius: 12,
-        borderColor: theme.border,
+        borderColor: theme.disabled,
         fontSize: 16,
         color: theme.headerText,
     },
@@ -53,14 +53,30 @@ export function Composer({draftId, label, shouldFocus, buildOutboxItem}: Props) 
     const styles = useStyles();
     const {value, setValue, enqueueDraft} = useDraft(draftId, {body: ''});
     const [error, setError] = useState<AppError>();
+    const submission = useRef({sentText: '', addedText: ''});
 
     // The input has no maxLength, which would cut pasted text without notice.
     const body = value.body.trim();
     const isTooLong = body.length > MAX_POST_LENGTH;
 
+    function changeText(text: string) {
+        const {sentText} = submission.current;
+        if (text.startsWith(sentText)) {
+            submission.current.addedText = text.slice(sentText.length);
+        }
+        setValue({body: text});
+    }
+
     const [submitPost] = useSubmit(async () => {
+        submission.current = {sentText: value.body, addedText: ''};
         const result = await enqueueDraft(buildOutboxItem(body));
         setError(result.error);
+
+        // The draft ends only when its item is stored, and the user may have started the next post by then.
+        const {addedText} = submission.current;
+        if (result.data && addedText) {
+            setValue((nextValue) => ({body: addedText + nextValue.body}));
+        }
     });
 
     return (
@@ -81,7 +97,7 @@ export function Composer({draftId, label, shouldFocus, buildOutboxItem}: Props) 
                     multiline={true}
                     autoFocus={shouldFocus}
                     value={value.body}
-                    onChangeText={(text) => setValue({body: text})}
+                    onChangeText={changeText}
                     style={styles.input}
                     testID='composer.input'
                 />

@@ -5,6 +5,7 @@ import {createStylesHook} from '@context/theme';
 import {AppText} from '../app_text';
 import {Icon} from '../icon';
 import {IconTile} from '../icon_tile';
+import {SecondaryText} from '../secondary_text';
 
 import type {Discussion} from '@typings/api';
 
@@ -41,13 +42,7 @@ export function DiscussionRow({visibility, title, subtitle, onPress, testID}: Pr
                 >
                     {title}
                 </AppText>
-                <AppText
-                    size='small'
-                    color='secondaryText'
-                    numberOfLines={2}
-                >
-                    {subtitle}
-                </AppText>
+                <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText>
             </View>
             <Icon name='chevron-right'/>
         </Pressable>

@@ -5,6 +5,7 @@ import {formatDateTime} from '@utils/format';
 
 import {AppText} from '../app_text';
 import {Avatar} from '../avatar';
+import {Caption} from '../secondary_text';
 
 import type {Comment, Message} from '@typings/api';
 import type {ReactNode} from 'react';
@@ -67,12 +68,7 @@ export function PostRow({post, maxLineCount}: {post: Post; maxLineCount?: number
             body={post.body}
             maxLineCount={maxLineCount}
             status={(
-                <AppText
-                    size='caption'
-                    color='secondaryText'
-                >
-                    {formatDateTime(intl, post.createdAt)}
-                </AppText>
+                <Caption>{formatDateTime(intl, post.createdAt)}</Caption>
             )}
             testID='post.row'
         />

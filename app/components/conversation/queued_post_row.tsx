@@ -1,13 +1,13 @@
 import {useState} from 'react';
-import {Keyboard, Pressable, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 
 import {createStylesHook} from '@context/theme';
 import {useAppSelector} from '@hooks/store';
 import {selectCurrentUser} from '@selectors/session';
 
 import {Icon} from '../icon';
-import {OutboxItemSheet} from '../outbox_item_sheet';
-import {OutboxStateTag} from '../outbox_state_tag';
+import {OutboxItemSheet} from '../outbox/outbox_item_sheet';
+import {OutboxStateTag} from '../outbox/outbox_state_tag';
 
 import {PostLayout} from './post_row';
 
@@ -27,16 +27,11 @@ export function QueuedPostRow({item}: {item: QueuedPost}) {
     const authorName = useAppSelector((state) => selectCurrentUser(state)?.displayName ?? '');
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-    function openSheet() {
-        Keyboard.dismiss();
-        setIsSheetOpen(true);
-    }
-
     return (
         <>
             <Pressable
                 role='button'
-                onPress={openSheet}
+                onPress={() => setIsSheetOpen(true)}
                 style={({pressed}) => [styles.row, pressed && styles.pressed]}
                 testID='post.queued.row'
             >

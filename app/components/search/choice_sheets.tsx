@@ -11,7 +11,7 @@ import {QueryView} from '../query_view';
 
 import {CriterionSheet, type CriterionEditorProps} from './criterion_sheet';
 
-import type {SelectOption} from '../select_sheet';
+import type {SelectOption} from '../sheet/select_sheet';
 import type {DocumentStatus} from '@typings/api';
 
 type CheckboxListProps<Value> = {

@@ -2,7 +2,7 @@ import {useState} from 'react';
 
 import {MAX_SEARCH_QUERY_LENGTH} from '@contract/limits';
 
-import {TextField} from '../text_field';
+import {TextField} from '../form/text_field';
 
 import {CriterionSheet, type CriterionEditorProps} from './criterion_sheet';
 

@@ -1,12 +1,10 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {Keyboard} from 'react-native';
 
 import {useCriteriaLabels} from '@hooks/use_criteria_labels';
 import {criterionMessages} from '@i18n/search_messages';
 
-import {Chip} from '../chip';
-
+import {Chip} from './chip';
 import {DepartmentSheet, StatusSheet, TypeSheet} from './choice_sheets';
 import {ContractNumberSheet} from './contract_number_sheet';
 import {DateRangeSheet} from './date_range_sheet';
@@ -48,10 +46,7 @@ export function CriteriaChips({criteria, onChange}: Props) {
                         label={label ?? title}
                         accessibilityLabel={label && `${title}: ${label}`}
                         isActive={label !== undefined}
-                        onPress={() => {
-                            Keyboard.dismiss();
-                            setOpenSheet(sheet);
-                        }}
+                        onPress={() => setOpenSheet(sheet)}
                         testID={`criteria.${sheet.name}.chip`}
                     />
                 );

@@ -1,8 +1,7 @@
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 
-import {Button} from '../button';
-import {FormSheet} from '../form_sheet';
+import {ButtonRow} from '../button_row';
+import {FormSheet} from '../sheet/form_sheet';
 
 import type {SearchCriteria} from '@typings/api';
 import type {ReactNode} from 'react';
@@ -24,11 +23,6 @@ type Props = {
     children: ReactNode;
 };
 
-const styles = StyleSheet.create({
-    buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-    button: {flexGrow: 1},
-});
-
 export function CriterionSheet({title, hasTypedChanges = false, onSubmit, onClear, onClose, children}: Props) {
     const intl = useIntl();
     return (
@@ -38,20 +32,16 @@ export function CriterionSheet({title, hasTypedChanges = false, onSubmit, onClea
             onClose={onClose}
         >
             {children}
-            <View style={styles.buttons}>
-                <Button
-                    label={intl.formatMessage({id: 'search.criterion.clear', defaultMessage: 'Clear'})}
-                    variant='tinted'
-                    onPress={onClear}
-                    style={styles.button}
-                />
-                <Button
-                    label={intl.formatMessage({id: 'search.criterion.apply', defaultMessage: 'Apply'})}
-                    onPress={onSubmit}
-                    style={styles.button}
-                    testID='criterion_sheet.apply.button'
-                />
-            </View>
+            <ButtonRow buttons={[{
+                label: intl.formatMessage({id: 'search.criterion.clear', defaultMessage: 'Clear'}),
+                variant: 'tinted',
+                onPress: onClear,
+            }, {
+                label: intl.formatMessage({id: 'search.criterion.apply', defaultMessage: 'Apply'}),
+                onPress: onSubmit,
+                testID: 'criterion_sheet.apply.button',
+            }]}
+            />
         </FormSheet>
     );
 }

@@ -1,4 +1,3 @@
-import {lightFormat} from 'date-fns/lightFormat';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {startOfYear} from 'date-fns/startOfYear';
 import {useState} from 'react';
@@ -9,9 +8,10 @@ import {parseDate} from '@contract/value-parsers';
 import {defineMessages} from '@i18n/define_messages';
 import {formatFieldProblem} from '@i18n/field_problem_messages';
 import {formatFieldInput} from '@utils/field_input';
+import {toCalendarDate} from '@utils/format';
 
 import {Button} from '../button';
-import {DateField} from '../date_field';
+import {DateField} from '../form/date_field';
 
 import {CriterionSheet, type CriterionEditorProps} from './criterion_sheet';
 
@@ -25,7 +25,6 @@ const messages = defineMessages({
 
 const styles = StyleSheet.create({
     presets: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-    fields: {gap: 20, paddingVertical: 8},
 });
 
 function parseOptionalDate(intl: IntlShape, text: string): {date?: string; error?: string} {
@@ -41,20 +40,20 @@ export function DateRangeSheet({criteria, onApply, ...sheetProps}: CriterionEdit
     const initialTexts = {from: formatFieldInput('date', criteria.from), to: formatFieldInput('date', criteria.to)};
     const [fromText, setFromText] = useState(initialTexts.from);
     const [toText, setToText] = useState(initialTexts.to);
-    const [showsErrors, setShowsErrors] = useState(false);
+    const [isValidated, setIsValidated] = useState(false);
 
     const from = parseOptionalDate(intl, fromText);
     const to = parseOptionalDate(intl, toText);
     const toError = from.date && to.date && to.date < from.date ? intl.formatMessage(messages.reversed) : to.error;
 
     function submitRange() {
-        setShowsErrors(true);
+        setIsValidated(true);
         if (!from.error && !toError) {
             onApply({from: from.date, to: to.date});
         }
     }
 
-    const applyStartDate = (date: Date) => onApply({from: lightFormat(date, 'yyyy-MM-dd'), to: undefined});
+    const applyStartDate = (date: Date) => onApply({from: toCalendarDate(date), to: undefined});
 
     return (
         <CriterionSheet
@@ -77,22 +76,20 @@ export function DateRangeSheet({criteria, onApply, ...sheetProps}: CriterionEdit
                     onPress={() => applyStartDate(startOfYear(new Date()))}
                 />
             </View>
-            <View style={styles.fields}>
-                <DateField
-                    label={intl.formatMessage(messages.from)}
-                    value={fromText}
-                    error={showsErrors ? from.error : undefined}
-                    onChange={setFromText}
-                    testID='criterion_sheet.from.input'
-                />
-                <DateField
-                    label={intl.formatMessage(messages.to)}
-                    value={toText}
-                    error={showsErrors ? toError : undefined}
-                    onChange={setToText}
-                    testID='criterion_sheet.to.input'
-                />
-            </View>
+            <DateField
+                label={intl.formatMessage(messages.from)}
+                value={fromText}
+                error={isValidated ? from.error : undefined}
+                onChange={setFromText}
+                testID='criterion_sheet.from.input'
+            />
+            <DateField
+                label={intl.formatMessage(messages.to)}
+                value={toText}
+                error={isValidated ? toError : undefined}
+                onChange={setToText}
+                testID='criterion_sheet.to.input'
+            />
         </CriterionSheet>
     );
 }

@@ -8,6 +8,7 @@ import {defineMessages} from '@i18n/define_messages';
 import {AppText} from '../app_text';
 import {DocumentRow} from '../document_row';
 import {IconButton} from '../icon_button';
+import {Caption} from '../secondary_text';
 
 import {HighlightedText} from './highlighted_text';
 
@@ -77,14 +78,12 @@ export function SearchResultRow({result, onOpen}: Props) {
         >
             {source !== undefined && (
                 <View style={styles.snippet}>
-                    <AppText
-                        size='caption'
-                        color='secondaryText'
+                    <Caption
                         isBold={true}
                         numberOfLines={1}
                     >
                         {source}
-                    </AppText>
+                    </Caption>
                     <AppText size='small'>
                         <HighlightedText
                             text={snippet.text}

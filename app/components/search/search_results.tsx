@@ -29,7 +29,7 @@ const messages = defineMessages({
     offlineDescription: {id: 'search.offline.description', defaultMessage: 'Results will appear when you are connected again. Recently opened documents are in the Documents tab.'},
     emptyTitle: {id: 'search.empty.title', defaultMessage: 'No matching documents'},
     emptyQueryTitle: {id: 'search.empty.query_title', defaultMessage: 'No results for “{query}”'},
-    emptyDescription: {id: 'search.empty.description', defaultMessage: 'Try fewer conditions.'},
+    emptyDescription: {id: 'search.empty.description', defaultMessage: 'Try removing a condition.'},
     emptyQueryDescription: {id: 'search.empty.query_description', defaultMessage: 'Check the spelling, or try fewer words and conditions.'},
 });
 

@@ -1,12 +1,12 @@
-import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 
 import * as postListModule from '@components/conversation/post_list';
 import {selectDraft} from '@selectors/drafts';
 import {buildComment} from '@test/conversation_factories';
 import {buildDocumentDetail, buildPage} from '@test/factories';
 import {ErrorReply} from '@test/fake_server';
+import {restartApp} from '@test/offline';
 import {renderWithProviders} from '@test/render';
-import {startRuntime} from '@test/runtime';
 
 import {CommentsScreen} from './comments';
 
@@ -97,12 +97,26 @@ describe('CommentsScreen', () => {
     });
 
     it('should keep half-typed text across a restart', async () => {
-        const {services} = await renderComments();
+        const context = await renderComments();
         await typeComment('Half a sent');
+        await screen.unmountAsync();
 
-        const {store} = await startRuntime(services);
+        const store = await restartApp(context);
 
         expect(selectDraft(store.getState(), `comment/${documentId}`).value).toEqual({body: 'Half a sent'});
+    });
+
+    it('should keep the text that is typed while a comment is being stored', async () => {
+        const {services} = await renderComments();
+        await typeComment('First');
+        let finishWrite;
+        jest.spyOn(services.storage, 'setItem').mockReturnValueOnce(new Promise((resolve) => (finishWrite = resolve)));
+        fireEvent.press(screen.getByRole('button', {name: 'Send'}));
+
+        await typeComment('FirstSecond');
+        await act(async () => finishWrite());
+
+        expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('Second');
     });
 
     it('should not re-render the list while the user types', async () => {

@@ -2,10 +2,12 @@ import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-nativ
 
 import {enqueueOutboxItem} from '@actions/local/outbox';
 import {invalidateDocument} from '@client/rest/documents';
-import {buildDocument, buildDocumentDetail, buildMovementEvent, buildPage, buildTask} from '@test/factories';
+import {useOutboxFeedback} from '@hooks/use_outbox_feedback';
+import {buildDocument, buildDocumentDetail, buildMovementEvent, buildPage, buildTask, buildUser} from '@test/factories';
 import {ErrorReply} from '@test/fake_server';
 import {renderWithProviders} from '@test/render';
 
+import {StageDueTime} from './components/timeline/stage_due_time';
 import {DocumentDetailScreen} from './document_detail';
 
 const DETAIL_ROUTE = 'GET /documents/:id';
@@ -43,6 +45,11 @@ async function deliverSecondVersion({server, store, document}) {
 function enqueueTaskAction({store, document: {id: documentId, title, currentUserTask}}, decision) {
     const payload = {...decision, documentId, taskId: currentUserTask.id, version: 1};
     return act(() => store.dispatch(enqueueOutboxItem({kind: 'taskAction', payload, title, files: []})));
+}
+
+function OutboxFeedback() {
+    useOutboxFeedback();
+    return null;
 }
 
 function waitForRequests(server, route) {
@@ -88,6 +95,16 @@ describe('DocumentDetailScreen', () => {
 });
 
 describe('task actions', () => {
+    it('should confirm a decision that the server accepts', async () => {
+        const document = buildDocumentDetail({title: 'Lease'});
+        const routes = {[TASK_ROUTE]: {documentId: document.id, version: 2}};
+        const {store} = await renderWithProviders(OutboxFeedback, {routes});
+
+        await enqueueTaskAction({store, document}, {action: 'approve'});
+
+        expect(await screen.findByText('You approved “Lease”.')).toBeOnTheScreen();
+    });
+
     it('should block a rejection with a short reason', async () => {
         const {server} = await renderDetail();
 
@@ -197,16 +214,62 @@ describe('document menu', () => {
         const [request] = await waitForRequests(server, ACTION_ROUTE);
         expect(request).toMatchObject({path: `/documents/${document.id}/${action}`, body: {version: 1}});
     });
+});
 
-    it('should upload the picked file as the main file', async () => {
-        const {server} = await renderDetail({allowedActions: ['edit_content']});
+describe('replacing the main file', () => {
+    async function replaceFile(routes) {
+        const context = await renderDetail({allowedActions: ['edit_content', 'submit']}, routes);
         await pressButton('document_detail.menu.button');
         await pressButton('document_menu.replace_file.option');
-
         await pressButton('file_field.pick.button');
         await pressButton('write_sheet.submit.button');
+        return context;
+    }
+
+    it('should upload the picked file with the shown version', async () => {
+        const {server} = await replaceFile();
 
         const [{fields}] = await waitForRequests(server, ACTION_ROUTE);
         expect(fields).toEqual({version: '1', fileName: 'Appendix.pdf'});
+    });
+
+    it('should offer no Submit while the new file is in the outbox', async () => {
+        await replaceFile({[ACTION_ROUTE]: new ErrorReply(500, 'internal_error')});
+
+        await screen.findByText(/^The new file is saved/);
+        expect(screen.queryByTestId(/^document_detail\.(menu|submit)\./)).toBeNull();
+    });
+
+    it('should reopen a refused replacement with its file', async () => {
+        await replaceFile({[ACTION_ROUTE]: new ErrorReply(409, 'version_conflict')});
+
+        await pressButton('queued_action.edit.button');
+
+        expect(await screen.findByTestId('write_sheet')).toHaveTextContent(/Appendix\.pdf/);
+    });
+});
+
+describe('StageDueTime', () => {
+    function renderDueTime(timeZone) {
+        const user = buildUser({environment: {...buildUser().environment, timeZone}});
+        return renderWithProviders(() => <StageDueTime dueAt='2025-03-01T23:30:00.250Z'/>, {user});
+    }
+
+    it('should mark a past due time as overdue', async () => {
+        await renderDueTime('UTC');
+
+        expect(screen.getByText(/^Overdue since 1 Mar 2025.+23:30$/)).toBeOnTheScreen();
+    });
+
+    it('should add the office time for a user in another time zone', async () => {
+        await renderDueTime('Europe/Kyiv');
+
+        expect(screen.getByText(/^2 Mar 2025.+01:30 office time$/)).toBeOnTheScreen();
+    });
+
+    it.each(['Europe/London', 'Unknown/Zone'])('should omit the office time for %s', async (timeZone) => {
+        await renderDueTime(timeZone);
+
+        expect(screen.queryByText(/office time/)).toBeNull();
     });
 });

@@ -4,8 +4,10 @@ import {useIntl} from 'react-intl';
 import {IconButton} from '@components/icon_button';
 import {QueryView} from '@components/query_view';
 import {Screen} from '@components/screen';
+import {useAppSelector} from '@hooks/store';
 import {useDocument} from '@hooks/use_document';
 import {defineMessages} from '@i18n/define_messages';
+import {selectQueuedFileReplacement} from '@selectors/outbox';
 
 import {getMenuItems} from './components/actions/document_menu';
 import {DocumentView} from './components/document_view';
@@ -20,9 +22,13 @@ const messages = defineMessages({
 
 export function DocumentDetailScreen({navigation, route}: RootScreenProps<'DocumentDetail'>) {
     const intl = useIntl();
-    const documentQuery = useDocument(route.params.documentId);
+    const {documentId} = route.params;
+    const documentQuery = useDocument(documentId);
     const [sheetName, setSheetName] = useState<DocumentSheetName>();
-    const hasMenu = documentQuery.data && getMenuItems(documentQuery.data).length > 0;
+
+    // The menu's writes bypass the outbox, so Submit would start the approval of the old file.
+    const isReplacingFile = useAppSelector((state) => selectQueuedFileReplacement(state, documentId) !== undefined);
+    const hasMenu = documentQuery.data && getMenuItems(documentQuery.data).length > 0 && !isReplacingFile;
 
     return (
         <Screen

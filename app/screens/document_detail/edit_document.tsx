@@ -1,13 +1,14 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 
-import {DiscardGuard} from '@components/discard_guard';
-import {FormScrollView} from '@components/form_scroll_view';
+import {DiscardGuard} from '@components/form/discard_guard';
+import {FormScrollView} from '@components/form/form_scroll_view';
+import {InvalidFieldsNotice} from '@components/form/invalid_fields_notice';
+import {SelectField} from '@components/form/select_field';
 import {Notice} from '@components/notice';
 import {QueryView} from '@components/query_view';
 import {Screen} from '@components/screen';
 import {ScreenFooter} from '@components/screen_footer';
-import {SelectField} from '@components/select_field';
 import {parseMetadata} from '@contract/field-values';
 import {useDocument} from '@hooks/use_document';
 import {useDocumentTypes} from '@hooks/use_document_types';
@@ -85,6 +86,7 @@ function EditDocumentForm({document}: {document: DocumentDetail}) {
                 />
             </FormScrollView>
             <ScreenFooter>
+                {isValidated && !isValid && <InvalidFieldsNotice/>}
                 <WriteButton
                     shownVersion={shownVersion}
                     error={error}

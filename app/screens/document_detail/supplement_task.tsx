@@ -2,12 +2,13 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 
 import {AppText} from '@components/app_text';
-import {DiscardGuard} from '@components/discard_guard';
-import {FormScrollView} from '@components/form_scroll_view';
+import {DiscardGuard} from '@components/form/discard_guard';
+import {FormScrollView} from '@components/form/form_scroll_view';
+import {InvalidFieldsNotice} from '@components/form/invalid_fields_notice';
+import {TextField} from '@components/form/text_field';
 import {QueryView} from '@components/query_view';
 import {Screen} from '@components/screen';
 import {ScreenFooter} from '@components/screen_footer';
-import {TextField} from '@components/text_field';
 import {MAX_NOTE_LENGTH} from '@contract/limits';
 import {useAppSelector} from '@hooks/store';
 import {useDocument} from '@hooks/use_document';
@@ -101,6 +102,7 @@ function SupplementForm(props: FormProps) {
                 />
             </FormScrollView>
             <ScreenFooter>
+                {isValidated && !isValid && <InvalidFieldsNotice/>}
                 <WriteButton
                     shownVersion={shownVersion}
                     error={error}

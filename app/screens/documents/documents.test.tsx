@@ -2,6 +2,7 @@ import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-nativ
 
 import * as listRowModule from '@components/list_row';
 import * as listModule from '@components/refreshable_list';
+import {RecentDocumentsScreen} from '@screens/recent_documents/recent_documents';
 import {documentSelected} from '@store/selection';
 import {buildDocument, buildDocumentType, buildFolder, buildPage} from '@test/factories';
 import {ErrorReply} from '@test/fake_server';
@@ -199,5 +200,13 @@ describe('BulkSheet', () => {
             {stageId: 'target-0', items: [{documentId: 'Lease'}]},
             {stageId: 'target-1', items: [{documentId: 'Supply'}]},
         ]);
+    });
+});
+
+describe('RecentDocumentsScreen', () => {
+    it('should show the empty state', async () => {
+        await renderWithProviders(RecentDocumentsScreen);
+
+        expect(await screen.findByText('No recent documents')).toBeOnTheScreen();
     });
 });

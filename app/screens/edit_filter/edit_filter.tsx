@@ -4,13 +4,13 @@ import {StyleSheet, View} from 'react-native';
 
 import {useSaveFilterMutation} from '@client/rest/filters';
 import {Button} from '@components/button';
-import {DiscardGuard} from '@components/discard_guard';
 import {ErrorNotice} from '@components/error_notice';
-import {FormScrollView} from '@components/form_scroll_view';
+import {DiscardGuard} from '@components/form/discard_guard';
+import {FormScrollView} from '@components/form/form_scroll_view';
+import {TextField} from '@components/form/text_field';
 import {Screen} from '@components/screen';
 import {ScreenFooter} from '@components/screen_footer';
 import {CriteriaChips} from '@components/search/criteria_chips';
-import {TextField} from '@components/text_field';
 import {useSnackBar} from '@context/snack_bar';
 import {MAX_FILTER_NAME_LENGTH, MAX_SEARCH_QUERY_LENGTH} from '@contract/limits';
 import {useIdempotencyKeys} from '@hooks/use_idempotency_keys';
@@ -19,7 +19,6 @@ import {commonMessages} from '@i18n/common_messages';
 import {defineMessages} from '@i18n/define_messages';
 import {formatFieldProblem} from '@i18n/field_problem_messages';
 import {filterMessages} from '@i18n/search_messages';
-import {toAppError} from '@utils/errors';
 import {areCriteriaEqual} from '@utils/search_criteria';
 
 import type {RootScreenProps} from '@typings/navigation';
@@ -42,11 +41,11 @@ export function EditFilterScreen({navigation, route}: RootScreenProps<'EditFilte
     const [saveFilter, {error, isSuccess}] = useSaveFilterMutation();
     const [name, setName] = useState(initialName);
     const [criteria, setCriteria] = useState(initialCriteria);
-    const [showsErrors, setShowsErrors] = useState(false);
+    const [isValidated, setIsValidated] = useState(false);
     const isNameMissing = name.trim() === '';
 
     const [submitFilter, isSaving] = useSubmit(async () => {
-        setShowsErrors(true);
+        setIsValidated(true);
         if (isNameMissing) {
             return;
         }
@@ -66,7 +65,7 @@ export function EditFilterScreen({navigation, route}: RootScreenProps<'EditFilte
                 <TextField
                     label={intl.formatMessage(messages.name)}
                     value={name}
-                    error={showsErrors && isNameMissing ? formatFieldProblem(intl, 'required') : undefined}
+                    error={isValidated && isNameMissing ? formatFieldProblem(intl, 'required') : undefined}
                     maxLength={MAX_FILTER_NAME_LENGTH}
                     returnKeyType='done'
                     onChangeText={setName}
@@ -90,7 +89,7 @@ export function EditFilterScreen({navigation, route}: RootScreenProps<'EditFilte
                 </View>
             </FormScrollView>
             <ScreenFooter>
-                <ErrorNotice error={error && toAppError(error)}/>
+                <ErrorNotice error={error}/>
                 <Button
                     label={intl.formatMessage(commonMessages.save)}
                     isLoading={isSaving}

@@ -1,6 +1,7 @@
 import {fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
 
 import {EditFilterScreen} from '@screens/edit_filter/edit_filter';
+import {FilterResultsScreen} from '@screens/filter_results/filter_results';
 import {buildPage} from '@test/factories';
 import {ErrorReply} from '@test/fake_server';
 import {renderWithProviders} from '@test/render';
@@ -23,6 +24,12 @@ function renderFilters(firstFilters, laterFilters = firstFilters) {
 }
 
 describe('FiltersScreen', () => {
+    it('should offer a retry when loading fails', async () => {
+        await renderWithProviders(FiltersScreen, {routes: {'GET /filters': new ErrorReply(500, 'internal_error')}});
+
+        expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+    });
+
     it('should describe the criteria of a filter', async () => {
         await renderFilters([FILTER]);
 
@@ -68,5 +75,30 @@ describe('EditFilterScreen', () => {
         fireEvent.press(screen.getByText('Save'));
 
         expect(await screen.findByText('You can save up to 50 filters. Delete one first.')).toBeOnTheScreen();
+    });
+});
+
+describe('FilterResultsScreen', () => {
+    function renderResults(searchReply, filters = [FILTER]) {
+        const routes = {'GET /filters': buildPage(filters), 'GET /search': searchReply};
+        return renderWithProviders(FilterResultsScreen, {params: {filterId: FILTER.id}, routes});
+    }
+
+    it('should show the empty state', async () => {
+        await renderResults(buildPage());
+
+        expect(await screen.findByText('No results for “lease”')).toBeOnTheScreen();
+    });
+
+    it('should offer a retry when the search fails', async () => {
+        await renderResults(new ErrorReply(500, 'internal_error'));
+
+        expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+    });
+
+    it('should explain a deleted filter', async () => {
+        await renderResults(buildPage(), []);
+
+        expect(await screen.findByText('This item no longer exists.')).toBeOnTheScreen();
     });
 });

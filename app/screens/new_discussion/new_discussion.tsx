@@ -3,7 +3,7 @@ import {useIntl} from 'react-intl';
 
 import {useCreateDiscussionMutation} from '@client/rest/discussions';
 import {KeyboardAvoidingScreen} from '@components/conversation/keyboard_avoiding_screen';
-import {DiscardGuard} from '@components/discard_guard';
+import {DiscardGuard} from '@components/form/discard_guard';
 import {useHardwareBack} from '@hooks/use_hardware_back';
 import {useIdempotencyKeys} from '@hooks/use_idempotency_keys';
 import {conversationMessages} from '@i18n/conversation_messages';

@@ -3,7 +3,6 @@ import {randomUUID} from 'node:crypto';
 import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 
 import {PermissionPrompt} from '@screens/inbox/components/permission_prompt';
-import {SubstitutionsGroup} from '@screens/profile/components/substitutions_group';
 import {buildNotification, buildPage} from '@test/factories';
 import {ErrorReply} from '@test/fake_server';
 import {renderWithProviders} from '@test/render';
@@ -35,6 +34,12 @@ function renderScreen(notifications, {routes, permission = 'granted'} = {}) {
 }
 
 describe('NotificationsScreen', () => {
+    it('should offer a retry when loading fails', async () => {
+        await renderScreen([], {routes: {'GET /notifications': new ErrorReply(500, 'internal_error')}});
+
+        expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+    });
+
     it('should show the empty state', async () => {
         await renderScreen([]);
 
@@ -118,23 +123,6 @@ describe('PermissionPrompt', () => {
 
         expect(screen.queryByTestId('notification_permission.notice')).not.toBeOnTheScreen();
         expect(notifications.state.permission).toBe(expectedPermission);
-    });
-});
-
-describe('SubstitutionsGroup', () => {
-    const currentUser = {id: 'user-1', displayName: 'Olena Kovalenko'};
-    const colleague = {id: 'user-2', displayName: 'Taras Shevchuk'};
-
-    it.each([
-        ['Also gets your tasks', {user: currentUser, substitute: colleague}],
-        ['You also get this colleague’s tasks', {user: colleague, substitute: currentUser}],
-    ])('should describe the colleague with "%s"', async (description, users) => {
-        const substitution = {id: 'substitution-1', startsOn: '2030-03-10', endsOn: '2030-03-11', ...users};
-
-        await renderWithProviders(SubstitutionsGroup, {routes: {'GET /me/substitutions': buildPage([substitution])}});
-
-        const row = await screen.findByTestId('profile.substitution.row');
-        expect(row).toHaveTextContent(`Taras Shevchuk${description}10 Mar 2030 – 11 Mar 2030`, {exact: false});
     });
 });
 

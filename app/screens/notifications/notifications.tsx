@@ -9,15 +9,14 @@ import {
 } from '@client/rest/notifications';
 import {EmptyState} from '@components/empty_state';
 import {IconButton} from '@components/icon_button';
-import {NotificationPermissionNotice} from '@components/notification_permission_notice';
+import {NotificationPermissionNotice} from '@components/notifications/notification_permission_notice';
 import {QueryView} from '@components/query_view';
 import {RefreshableList} from '@components/refreshable_list';
 import {Screen} from '@components/screen';
 import {useSnackBar} from '@context/snack_bar';
+import {useErrorSnackBar} from '@hooks/use_error_snack_bar';
 import {useOpenLink} from '@hooks/use_open_link';
 import {defineMessages} from '@i18n/define_messages';
-import {formatError} from '@i18n/error_messages';
-import {toAppError} from '@utils/errors';
 import {buildNotificationLink} from '@utils/links';
 
 import {NotificationRow} from './components/notification_row';
@@ -38,13 +37,14 @@ export function NotificationsScreen({navigation}: RootScreenProps<'Notifications
     const insets = useSafeAreaInsets();
     const openLink = useOpenLink();
     const showSnackBar = useSnackBar();
+    const showError = useErrorSnackBar();
     const query = useGetNotificationsInfiniteQuery();
     const unreadCount = useGetUnreadCountQuery().data?.unreadCount;
     const [markRead] = useMarkNotificationReadMutation();
     const [markAllRead] = useMarkAllNotificationsReadMutation();
 
     function reportFailure(mutation: {unwrap: () => Promise<unknown>}) {
-        mutation.unwrap().catch((error) => showSnackBar({tone: 'error', text: formatError(intl, toAppError(error))}));
+        mutation.unwrap().catch(showError);
     }
 
     function openNotification(notification: Notification) {

@@ -25,6 +25,12 @@ async function openFailedItem(createItem) {
 }
 
 describe('OutboxScreen', () => {
+    it('should show the empty state', async () => {
+        await renderWithProviders(OutboxScreen);
+
+        expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+    });
+
     it('should say why an item waits', async () => {
         const {services, store} = await renderWithProviders(OutboxScreen);
         act(() => services.setOnline(false));

@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {flushOutbox} from '@actions/remote/outbox';
 import {EmptyState} from '@components/empty_state';
-import {OutboxItemSheet} from '@components/outbox_item_sheet';
+import {OutboxItemSheet} from '@components/outbox/outbox_item_sheet';
 import {RefreshableList} from '@components/refreshable_list';
 import {Screen} from '@components/screen';
 import {useAppDispatch, useAppSelector} from '@hooks/store';

@@ -1,10 +1,11 @@
 import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 
 import {enqueueOutboxItem} from '@actions/local/outbox';
-import {buildUser} from '@test/factories';
+import {buildPage, buildUser} from '@test/factories';
 import {ErrorReply} from '@test/fake_server';
 import {renderWithProviders} from '@test/render';
 
+import {SubstitutionsGroup} from './components/substitutions_group';
 import {ProfileScreen} from './profile';
 
 function renderProfile({reply = buildUser(), user} = {}) {
@@ -106,5 +107,22 @@ describe('ProfileScreen', () => {
         await fireEventAsync.press(screen.getByRole('button', {name: 'Sign out'}));
 
         expect(await screen.findByText('Sign out with unsent items?')).toBeOnTheScreen();
+    });
+});
+
+describe('SubstitutionsGroup', () => {
+    const currentUser = {id: 'user-1', displayName: 'Olena Kovalenko'};
+    const colleague = {id: 'user-2', displayName: 'Taras Shevchuk'};
+
+    it.each([
+        ['Also gets your tasks', {user: currentUser, substitute: colleague}],
+        ['You also get this colleague’s tasks', {user: colleague, substitute: currentUser}],
+    ])('should describe the colleague with "%s"', async (description, users) => {
+        const substitution = {id: 'substitution-1', startsOn: '2030-03-10', endsOn: '2030-03-11', ...users};
+
+        await renderWithProviders(SubstitutionsGroup, {routes: {'GET /me/substitutions': buildPage([substitution])}});
+
+        const row = await screen.findByTestId('profile.substitution.row');
+        expect(row).toHaveTextContent(`Taras Shevchuk${description}10 Mar 2030 – 11 Mar 2030`, {exact: false});
     });
 });

@@ -1,8 +1,6 @@
 import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet} from 'react-native';
 
-import {SettingsGroup} from '@components/settings_group';
-import {SettingsRow} from '@components/settings_row';
 import {TabScreen} from '@components/tab_screen';
 import {GUTTER} from '@constants/theme';
 import {useAppSelector} from '@hooks/store';
@@ -14,6 +12,9 @@ import {selectCurrentUser} from '@selectors/session';
 import {AccountCard} from './components/account_card';
 import {NotificationGroup} from './components/notification_group';
 import {PreferencesGroup} from './components/preferences_group';
+import {SecurityGroup} from './components/security_group';
+import {SettingsGroup} from './components/settings_group';
+import {SettingsRow} from './components/settings_row';
 import {SignOutGroup} from './components/sign_out_group';
 import {SubstitutionsGroup} from './components/substitutions_group';
 
@@ -45,6 +46,7 @@ export function ProfileScreen() {
                 <PreferencesGroup user={user}/>
                 <SubstitutionsGroup/>
                 <NotificationGroup notifyPrefs={user.notifyPrefs}/>
+                <SecurityGroup/>
                 {user.isAdministrator && (
                     <SettingsGroup title={intl.formatMessage(messages.administration)}>
                         <SettingsRow

@@ -1,22 +1,18 @@
-import {useIntl} from 'react-intl';
-
 import {updateProfile} from '@actions/remote/profile';
-import {useSnackBar} from '@context/snack_bar';
 import {useAppDispatch} from '@hooks/store';
-import {formatError} from '@i18n/error_messages';
+import {useErrorSnackBar} from '@hooks/use_error_snack_bar';
 
 import type {ProfileChanges} from '@typings/api';
 
 /** Returns a function that changes an account setting at once, and explains a failure in a snack bar. */
 export function useChangeSetting() {
-    const intl = useIntl();
     const dispatch = useAppDispatch();
-    const showSnackBar = useSnackBar();
+    const showError = useErrorSnackBar();
 
     return async function changeSetting(changes: ProfileChanges, previousValues: ProfileChanges) {
         const {error} = await dispatch(updateProfile(changes, previousValues));
         if (error) {
-            showSnackBar({tone: 'error', text: formatError(intl, error)});
+            showError(error);
         }
     };
 }

@@ -29,7 +29,7 @@ export function RecentDocumentsScreen({navigation}: RootScreenProps<'RecentDocum
                 keyExtractor={(document) => document.id}
                 renderItem={({item}) => <DocumentRow document={item}/>}
                 maintainVisibleContentPosition={{disabled: true}}
-                contentContainerStyle={{paddingBottom: insets.bottom}}
+                contentContainerStyle={{flexGrow: 1, paddingBottom: insets.bottom}}
                 ListEmptyComponent={isLoaded ? (
                     <EmptyState
                         icon='clock-outline'

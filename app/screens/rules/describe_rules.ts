@@ -46,7 +46,7 @@ export function describeFiling(intl: IntlShape, documentType: AdminDocumentType,
         if (rule.conditions.length === 0) {
             return intl.formatMessage(index === 0 ? messages.always : messages.otherwise, {folderName});
         }
-        const conditions = intl.formatList(rule.conditions.map((one) => describeCondition(intl, one, fields)));
+        const conditions = intl.formatList(rule.conditions.map((item) => describeCondition(intl, item, fields)));
         return intl.formatMessage(messages.conditional, {conditions, folderName});
     });
 }

@@ -3,13 +3,15 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 
 import {pickOutboxFile} from '@actions/local/pick_file';
-import {DiscardGuard} from '@components/discard_guard';
+import {DiscardGuard} from '@components/form/discard_guard';
+import {THEMES} from '@constants/theme';
 import {useSnackBar} from '@context/snack_bar';
+import {ThemeContext} from '@context/theme';
 import {useAppDispatch} from '@hooks/store';
 import {useDocumentTypes} from '@hooks/use_document_types';
+import {useErrorSnackBar} from '@hooks/use_error_snack_bar';
 import {useHardwareBack} from '@hooks/use_hardware_back';
 import {useSubmit} from '@hooks/use_submit';
-import {formatError} from '@i18n/error_messages';
 
 import {CameraStep} from './components/camera/camera_step';
 import {PermissionGate} from './components/camera/permission_gate';
@@ -49,6 +51,7 @@ export function ScanScreen({navigation, route}: RootScreenProps<'Scan'>) {
     const intl = useIntl();
     const dispatch = useAppDispatch();
     const showSnackBar = useSnackBar();
+    const showError = useErrorSnackBar();
     const typesQuery = useDocumentTypes();
     const {draft, setDraft, hasChanges, editedItem, enqueueDraft, discardDraft} =
         useScanDraft(route.params?.outboxItemId, typesQuery.data);
@@ -72,7 +75,7 @@ export function ScanScreen({navigation, route}: RootScreenProps<'Scan'>) {
     const [chooseFile, isChoosingFile] = useSubmit(async () => {
         const {data: file, error} = await dispatch(pickOutboxFile());
         if (error) {
-            showSnackBar({tone: 'error', text: formatError(intl, error)});
+            showError(error);
         } else if (file) {
             setDraft({kind: 'upload', files: [file], formValues});
             setStep({name: 'form'});
@@ -83,7 +86,7 @@ export function ScanScreen({navigation, route}: RootScreenProps<'Scan'>) {
         const title = payload.title || (content.kind === 'upload' ? content.files[0].name : documentType.name);
         const {error} = await enqueueDraft({...content, payload, title});
         if (error) {
-            showSnackBar({tone: 'error', text: formatError(intl, error)});
+            showError(error);
         } else {
             showSnackBar({tone: 'info', text: intl.formatMessage({id: 'scan.queued', defaultMessage: 'Saved to the outbox.'})});
             setStep({name: 'queued'});
@@ -99,15 +102,17 @@ export function ScanScreen({navigation, route}: RootScreenProps<'Scan'>) {
                     onReview={() => openReview(0)}
                     onBack={goBack}
                 >
-                    <CameraStep
-                        pages={pages}
-                        retakenPageIndex={step.retakenPageIndex}
-                        isPaused={isChoosingFile}
-                        onCapture={(page) => savePage(page, step.retakenPageIndex)}
-                        onChooseFile={chooseFile}
-                        onReview={openReview}
-                        onClose={goBack}
-                    />
+                    <ThemeContext value={THEMES.dark}>
+                        <CameraStep
+                            pages={pages}
+                            retakenPageIndex={step.retakenPageIndex}
+                            isPaused={isChoosingFile}
+                            onCapture={(page) => savePage(page, step.retakenPageIndex)}
+                            onChooseFile={chooseFile}
+                            onReview={openReview}
+                            onClose={goBack}
+                        />
+                    </ThemeContext>
                 </PermissionGate>
             )}
             {step.name === 'review' && (

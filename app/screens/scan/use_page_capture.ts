@@ -1,30 +1,28 @@
-import {impactAsync} from 'expo-haptics';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {useIntl} from 'react-intl';
 
 import {saveScanPage} from '@actions/local/scan';
-import {useSnackBar} from '@context/snack_bar';
+import {useServices} from '@context/services';
 import {MAX_SCAN_PAGE_COUNT} from '@contract/limits';
 import {useAppDispatch, useAppSelector} from '@hooks/store';
 import {useAppNavigation} from '@hooks/use_app_navigation';
+import {useErrorSnackBar} from '@hooks/use_error_snack_bar';
 import {useSubmit} from '@hooks/use_submit';
-import {formatError} from '@i18n/error_messages';
 import {logError} from '@utils/logger';
 
 import {usePageTracking} from './use_page_tracking';
 
 import type {ScanPage} from '@typings/outbox';
 import type {CameraHandle} from '@typings/platform/camera';
-import type {AppError, Result} from '@typings/result';
+import type {Result} from '@typings/result';
 
 type Options = {capturedPages: ScanPage[]; isActive: boolean; onCapture: (page: ScanPage) => void};
 
 /** Captures a page on `capturePage`, and automatically when a page that is not in `capturedPages` is steady. */
 export function usePageCapture({capturedPages, isActive, onCapture}: Options) {
-    const intl = useIntl();
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
-    const showSnackBar = useSnackBar();
+    const showError = useErrorSnackBar();
+    const {playHapticFeedback} = useServices();
     const camera = useRef<CameraHandle>(null);
     const {trackedPage, steadyPageKind, processFrame} = usePageTracking(capturedPages);
 
@@ -32,8 +30,6 @@ export function usePageCapture({capturedPages, isActive, onCapture}: Options) {
     const [hasFailed, setHasFailed] = useState(false);
     const isAutomatic = useAppSelector((state) => !state.settings.isManualCapture) && !hasFailed;
     const isFull = capturedPages.length >= MAX_SCAN_PAGE_COUNT;
-
-    const showError = (error: AppError) => showSnackBar({tone: 'error', text: formatError(intl, error)});
 
     function reportCameraError(cause: unknown) {
         logError('the camera failed', cause);
@@ -56,7 +52,7 @@ export function usePageCapture({capturedPages, isActive, onCapture}: Options) {
         } else if (navigation.isFocused()) {
             // Without the focus check, a capture that ends after Discard would start a new draft.
             onCapture(page);
-            impactAsync().catch((cause) => logError('haptic feedback failed', cause));
+            playHapticFeedback('capture');
         }
     });
 

@@ -11,7 +11,7 @@ import {GUTTER} from '@constants/theme';
 import {createStylesHook} from '@context/theme';
 import {useAppDispatch} from '@hooks/store';
 import {useAppNavigation} from '@hooks/use_app_navigation';
-import {useDebouncedValue} from '@hooks/use_debounced_value';
+import {SEARCH_DEBOUNCE_MS, useDebouncedValue} from '@hooks/use_debounced_value';
 import {defineMessages} from '@i18n/define_messages';
 import {tabMessages} from '@i18n/tab_messages';
 import {recentQueryAdded} from '@store/recent_queries';
@@ -21,8 +21,6 @@ import {SearchField} from './components/search_field';
 import {SearchStart} from './components/search_start';
 
 import type {SearchCriteria} from '@typings/api';
-
-const DEBOUNCE_DELAY_MS = 300;
 
 const messages = defineMessages({
     saveAsFilter: {id: 'search.save_as_filter', defaultMessage: 'Save as filter'},
@@ -44,7 +42,7 @@ export function SearchScreen() {
     const [chipCriteria, setChipCriteria] = useState<SearchCriteria>({});
 
     const typedQuery = text.trim() || undefined;
-    const criteria = {...chipCriteria, query: useDebouncedValue(typedQuery, typedQuery ? DEBOUNCE_DELAY_MS : 0)};
+    const criteria = {...chipCriteria, query: useDebouncedValue(typedQuery, typedQuery ? SEARCH_DEBOUNCE_MS : 0)};
 
     function commitQuery() {
         Keyboard.dismiss();

@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {completeSso, startSignIn} from '@actions/remote/session';
 import {Button} from '@components/button';
 import {EmptyState} from '@components/empty_state';
+import {RetryButton} from '@components/retry_button';
 import {Screen} from '@components/screen';
 import {Spinner} from '@components/spinner';
 import {useAppDispatch} from '@hooks/store';
@@ -57,12 +58,7 @@ export function SignInSsoScreen({navigation, route}: RootScreenProps<'SignInSso'
                     title={intl.formatMessage(messages.failure)}
                     description={formatError(intl, error)}
                 >
-                    <Button
-                        label={intl.formatMessage(commonMessages.retry)}
-                        icon='refresh'
-                        variant='tinted'
-                        onPress={restartSignIn}
-                    />
+                    <RetryButton onPress={restartSignIn}/>
                     <Button
                         label={intl.formatMessage(commonMessages.cancel)}
                         variant='link'

@@ -6,15 +6,17 @@ import {cacheFileForOffline} from '@actions/remote/files';
 import {signOut} from '@actions/remote/session';
 import {files} from '@platform/files';
 import {ViewerWebView} from '@platform/viewer_web_view';
-import {buildDocumentDetail, buildPage, buildSession} from '@test/factories';
+import {buildDocumentDetail, buildPage, buildSession, buildUser} from '@test/factories';
 import {ErrorReply} from '@test/fake_server';
-import {File} from '@test/native/expo_file_system';
+import {File, Paths} from '@test/native/expo_file_system';
 import {shareAsync} from '@test/native/expo_sharing';
 import {postMessage} from '@test/native/webview';
+import {signInAs} from '@test/offline';
 import {renderWithProviders} from '@test/render';
 import {createTestRuntime} from '@test/runtime';
 import {getStorableFileName} from '@utils/files';
 
+import {ApprovalSheetScreen} from './approval_sheet';
 import {ViewerScreen} from './viewer';
 
 jest.mock('@utils/logger');
@@ -37,6 +39,7 @@ const PDF_FILE = {
 };
 
 beforeEach(async () => {
+    Paths.availableDiskSpace = 10 ** 10;
     new File('file:///cache/viewer.html').create();
     await files.deleteDirectory('cache');
 });
@@ -106,6 +109,12 @@ describe('ViewerScreen', () => {
         const {onShouldStartLoadWithRequest} = (await screen.findByTestId('web_view')).props;
 
         expect(onShouldStartLoadWithRequest({url: 'https://example.test/'})).toBe(false);
+    });
+
+    it('should keep the system font size from scaling the text layer', async () => {
+        await renderViewer();
+
+        expect(await screen.findByTestId('web_view')).toHaveProp('textZoom', 100);
     });
 
     it('should report a crash of the web view', async () => {
@@ -195,11 +204,21 @@ describe('cacheFileForOffline', () => {
         expect(await files.hasFile(`${FILE_DIRECTORY}/preview`)).toBe(false);
     });
 
+    it('should store nothing of a download that arrives in the session of another user', async () => {
+        const {server, store, cacheFile} = await startCaching();
+        server.routes[PREVIEW_ROUTE] = async () => {
+            await signInAs({server, store}, buildUser({id: 'another-user'}));
+            return new Response('%PDF-1.7');
+        };
+
+        await cacheFile();
+
+        expect(await files.hasFile(`${FILE_DIRECTORY}/preview`)).toBe(false);
+    });
+
     it('should report a full device', async () => {
         const {cacheFile} = await startCaching();
-        jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
-            throw new Error('no space left on device');
-        });
+        Paths.availableDiskSpace = 0;
 
         expect((await cacheFile()).error.code).toBe('storage_failed');
     });
@@ -212,5 +231,15 @@ describe('getStorableFileName', () => {
         [`${'я'.repeat(200)}.pdf`, `${'я'.repeat(125)}.pdf`],
     ])('should convert name %#', (fileName, expectedName) => {
         expect(getStorableFileName(fileName)).toBe(expectedName);
+    });
+});
+
+describe('ApprovalSheetScreen', () => {
+    it('should offer a retry when the download fails', async () => {
+        const params = {documentId: 'document-1', displayId: 'DOC-2025-00001', version: 3};
+
+        await renderWithProviders(ApprovalSheetScreen, {...buildRuntimeOptions(), params});
+
+        expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
     });
 });

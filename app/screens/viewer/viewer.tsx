@@ -1,5 +1,6 @@
 import {useIntl} from 'react-intl';
 
+import {getShareableFile} from '@client/rest/file_resources';
 import {DownloadButton} from '@components/download_button';
 import {EmptyState} from '@components/empty_state';
 import {QueryView} from '@components/query_view';
@@ -38,8 +39,7 @@ export function ViewerScreen({navigation, route}: RootScreenProps<'Viewer'>) {
         if (file.previewKind === 'pdf' || file.previewKind === 'image') {
             return (
                 <PagePreview
-                    documentId={documentId}
-                    fileId={fileId}
+                    resource={{documentId, fileId, kind: 'preview'}}
                     kind={file.previewKind}
                     initialPageNumber={pageNumber}
                 />
@@ -66,12 +66,7 @@ export function ViewerScreen({navigation, route}: RootScreenProps<'Viewer'>) {
         <Screen
             title={file?.fileName ?? intl.formatMessage(messages.title)}
             onBack={navigation.goBack}
-            actions={file && (
-                <DownloadButton
-                    documentId={documentId}
-                    file={file}
-                />
-            )}
+            actions={file && <DownloadButton file={getShareableFile(documentId, file)}/>}
             testID='viewer.screen'
         >
             <QueryView query={documentQuery}>{renderPreview}</QueryView>

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@components/app_text';
 import {Avatar} from '@components/avatar';
 import {DiscussionRow} from '@components/conversation/discussion_row';
-import {Sheet} from '@components/sheet';
+import {Sheet} from '@components/sheet/sheet';
 import {GUTTER} from '@constants/theme';
 import {createStylesHook} from '@context/theme';
 import {conversationMessages, visibilityDescriptionMessages, visibilityMessages} from '@i18n/conversation_messages';
@@ -29,18 +29,13 @@ export function ParticipantsBar({discussion: {title, visibility, participants}}:
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const countText = intl.formatMessage(conversationMessages.participantCount, {count: participants.length});
 
-    function openSheet() {
-        Keyboard.dismiss();
-        setIsSheetOpen(true);
-    }
-
     return (
         <View style={styles.bar}>
             <DiscussionRow
                 visibility={visibility}
                 title={`${intl.formatMessage(visibilityMessages[visibility])} · ${countText}`}
                 subtitle={participants.map(({displayName}) => displayName).join(', ')}
-                onPress={openSheet}
+                onPress={() => setIsSheetOpen(true)}
                 testID='discussion.participants.button'
             />
             {isSheetOpen && (

@@ -1,10 +1,10 @@
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
-import {AppText} from '@components/app_text';
 import {Button} from '@components/button';
 import {PostRow} from '@components/conversation/post_row';
 import {QueuedPostRow} from '@components/conversation/queued_post_row';
+import {SecondaryText} from '@components/secondary_text';
 import {Section} from '@components/section';
 import {useAppSelector} from '@hooks/store';
 import {useAppNavigation} from '@hooks/use_app_navigation';
@@ -54,12 +54,7 @@ export function CommentsSection({document: {id: documentId, latestComments, comm
                     />
                 ))}
                 {latestComments.length + queuedComments.length === 0 && (
-                    <AppText
-                        size='small'
-                        color='secondaryText'
-                    >
-                        {intl.formatMessage(conversationMessages.noComments)}
-                    </AppText>
+                    <SecondaryText>{intl.formatMessage(conversationMessages.noComments)}</SecondaryText>
                 )}
             </View>
             <Button

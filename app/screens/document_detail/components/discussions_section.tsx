@@ -3,17 +3,16 @@ import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
 import {useGetDiscussionsInfiniteQuery} from '@client/rest/discussions';
-import {AppText} from '@components/app_text';
 import {Button} from '@components/button';
 import {DiscussionRow} from '@components/conversation/discussion_row';
 import {ErrorNotice} from '@components/error_notice';
+import {SecondaryText} from '@components/secondary_text';
 import {Section} from '@components/section';
 import {useAppSelector} from '@hooks/store';
 import {useAppNavigation} from '@hooks/use_app_navigation';
 import {conversationMessages, visibilityMessages} from '@i18n/conversation_messages';
 import {defineMessages} from '@i18n/define_messages';
 import {selectQueuedMessages} from '@selectors/posts';
-import {toAppError} from '@utils/errors';
 
 import type {Discussion, DocumentDetail} from '@typings/api';
 
@@ -65,16 +64,9 @@ export function DiscussionsSection({document}: Props) {
                         discussion={discussion}
                     />
                 ))}
-                {discussions.length === 0 && (
-                    <AppText
-                        size='small'
-                        color='secondaryText'
-                    >
-                        {intl.formatMessage(messages.empty)}
-                    </AppText>
-                )}
+                {discussions.length === 0 && <SecondaryText>{intl.formatMessage(messages.empty)}</SecondaryText>}
             </View>
-            <ErrorNotice error={query.error && toAppError(query.error)}/>
+            <ErrorNotice error={query.error}/>
             {discussions.length < document.discussionCount && (
                 <Button
                     label={intl.formatMessage(messages.showOlder)}

@@ -1,5 +1,6 @@
 import {memo} from 'react';
 
+import {AiSections} from './ai/ai_sections';
 import {CommentsSection} from './comments_section';
 import {DiscussionsSection} from './discussions_section';
 import {DocumentHeading} from './document_heading';
@@ -22,6 +23,7 @@ export const DocumentSections = memo(function DocumentSections({document}: Props
             <TimelineSection document={document}/>
             <CommentsSection document={document}/>
             <DiscussionsSection document={document}/>
+            <AiSections document={document}/>
         </>
     );
 });

@@ -45,7 +45,8 @@ export function DocumentView({document, sheetName, onChangeSheet, onRefresh}: Pr
     const isFocused = useIsFocused() && !sheetName && !decisionRequest;
     const showsChangeNotice = shownVersion.isOutdated && isFocused && queuedAction?.state !== 'sending';
     const showsTaskButtons = canDecide && !shownVersion.isOutdated;
-    const showsSubmit = document.allowedActions.includes('submit') && !shownVersion.isOutdated && !hasDecided;
+    const canSubmit = document.allowedActions.includes('submit') && !queuedAction;
+    const showsSubmit = canSubmit && !shownVersion.isOutdated && !hasDecided;
     const showsNextTask = hasDecided && !canDecide && queuedAction?.state !== 'failed';
     const showsFooter = showsChangeNotice || showsTaskButtons || showsSubmit || showsNextTask || Boolean(queuedAction);
 
@@ -72,6 +73,7 @@ export function DocumentView({document, sheetName, onChangeSheet, onRefresh}: Pr
                             item={queuedAction}
                             document={document}
                             onDecide={setDecisionRequest}
+                            onReplaceFile={() => onChangeSheet('replace_file')}
                         />
                     )}
                     {showsTaskButtons && (

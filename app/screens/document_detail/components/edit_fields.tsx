@@ -1,7 +1,7 @@
 import {useIntl} from 'react-intl';
 
-import {MetadataField} from '@components/metadata_field';
-import {TextField} from '@components/text_field';
+import {MetadataField} from '@components/form/metadata_field';
+import {TextField} from '@components/form/text_field';
 import {MAX_TITLE_LENGTH} from '@contract/limits';
 import {formatFieldProblem} from '@i18n/field_problem_messages';
 import {formatFieldInput} from '@utils/field_input';

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useIntl} from 'react-intl';
 
 import {Icon} from '@components/icon';
@@ -11,7 +12,7 @@ type Props = {
     onOpen: (folderId: string) => void;
 };
 
-export function FolderRow({folder: {id, name, totalDocumentCount}, onOpen}: Props) {
+export const FolderRow = memo(function FolderRow({folder: {id, name, totalDocumentCount}, onOpen}: Props) {
     const intl = useIntl();
     return (
         <ListRow
@@ -29,4 +30,4 @@ export function FolderRow({folder: {id, name, totalDocumentCount}, onOpen}: Prop
             testID='documents.folder.row'
         />
     );
-}
+});

@@ -1,11 +1,11 @@
 import {useIntl} from 'react-intl';
 
 import {EmptyState} from '@components/empty_state';
-import {RecentDocumentsRow} from '@components/recent_documents_row';
 import {RefreshableList} from '@components/refreshable_list';
 import {defineMessages} from '@i18n/define_messages';
 
 import {FolderRow} from './folder_row';
+import {RecentDocumentsRow} from './recent_documents_row';
 import {SCAN_BUTTON_CLEARANCE} from './scan_button';
 
 import type {Folder} from '@typings/api';

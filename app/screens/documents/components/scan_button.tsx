@@ -6,6 +6,7 @@ import {GUTTER} from '@constants/theme';
 import {createStylesHook} from '@context/theme';
 import {useAppSelector} from '@hooks/store';
 import {useAppNavigation} from '@hooks/use_app_navigation';
+import {useSnackBarOffset} from '@hooks/use_snack_bar_offset';
 import {selectSelectedDocuments} from '@selectors/selection';
 
 const BUTTON_SIZE = 56;
@@ -34,6 +35,7 @@ export function ScanButton() {
     const styles = useStyles();
     const navigation = useAppNavigation();
     const hasSelection = useAppSelector((state) => selectSelectedDocuments(state).length > 0);
+    useSnackBarOffset(hasSelection ? 0 : BUTTON_SIZE + GUTTER);
 
     return !hasSelection && (
         <Pressable

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 
 import {IconButton} from '@components/icon_button';
-import {SelectSheet} from '@components/select_sheet';
+import {SelectSheet} from '@components/sheet/select_sheet';
 import {defineMessages} from '@i18n/define_messages';
 
 import type {DocumentSort} from '@typings/api';

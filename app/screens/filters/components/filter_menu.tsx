@@ -3,16 +3,14 @@ import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
 import {useDeleteFilterMutation} from '@client/rest/filters';
-import {ConfirmSheet} from '@components/confirm_sheet';
 import {OptionRow} from '@components/option_row';
-import {Sheet} from '@components/sheet';
-import {useSnackBar} from '@context/snack_bar';
+import {ConfirmSheet} from '@components/sheet/confirm_sheet';
+import {Sheet} from '@components/sheet/sheet';
 import {useAppNavigation} from '@hooks/use_app_navigation';
+import {useErrorSnackBar} from '@hooks/use_error_snack_bar';
 import {useSubmit} from '@hooks/use_submit';
 import {commonMessages} from '@i18n/common_messages';
 import {defineMessages} from '@i18n/define_messages';
-import {formatError} from '@i18n/error_messages';
-import {toAppError} from '@utils/errors';
 
 import type {SavedFilter} from '@typings/api';
 
@@ -30,7 +28,7 @@ const messages = defineMessages({
 export function FilterMenu({filter: {id, name, criteria}, onClose}: Props) {
     const intl = useIntl();
     const navigation = useAppNavigation();
-    const showSnackBar = useSnackBar();
+    const showError = useErrorSnackBar();
     const [deleteFilter] = useDeleteFilterMutation();
     const [isConfirming, setIsConfirming] = useState(false);
 
@@ -38,7 +36,7 @@ export function FilterMenu({filter: {id, name, criteria}, onClose}: Props) {
         const {error} = await deleteFilter(id);
         onClose();
         if (error) {
-            showSnackBar({tone: 'error', text: formatError(intl, toAppError(error))});
+            showError(error);
         }
     });
 

@@ -1,4 +1,4 @@
-import {NotificationPermissionNotice} from '@components/notification_permission_notice';
+import {NotificationPermissionNotice} from '@components/notifications/notification_permission_notice';
 import {useAppDispatch, useAppSelector} from '@hooks/store';
 import {settingsChanged} from '@store/settings';
 

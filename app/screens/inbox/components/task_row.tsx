@@ -1,16 +1,15 @@
 import {memo} from 'react';
 import {useIntl} from 'react-intl';
 
-import {AppText} from '@components/app_text';
+import {DueTime} from '@components/due_time';
 import {IconTile} from '@components/icon_tile';
 import {ListRow} from '@components/list_row';
-import {OutboxStateTag} from '@components/outbox_state_tag';
+import {OutboxStateTag} from '@components/outbox/outbox_state_tag';
 import {Tag} from '@components/tag';
 import {useAppSelector} from '@hooks/store';
 import {useSelectableRow} from '@hooks/use_selectable_row';
-import {defineMessages} from '@i18n/define_messages';
 import {selectQueuedDecision} from '@selectors/outbox';
-import {formatDateTime, formatFieldValue} from '@utils/format';
+import {formatFieldValue} from '@utils/format';
 
 import type {InboxTask} from '@typings/api';
 
@@ -18,11 +17,6 @@ type Props = {
     task: InboxTask;
     isOverdue: boolean;
 };
-
-const messages = defineMessages({
-    due: {id: 'inbox.due', defaultMessage: 'Due {dueTime}'},
-    overdue: {id: 'inbox.overdue_since', defaultMessage: 'Overdue since {dueTime}'},
-});
 
 export const TaskRow = memo(function TaskRow({task, isOverdue}: Props) {
     const intl = useIntl();
@@ -32,7 +26,6 @@ export const TaskRow = memo(function TaskRow({task, isOverdue}: Props) {
     const fieldTexts = listFields.map(({label, dataType, value}) => (
         dataType === 'text' ? value : `${label}:\u00a0${formatFieldValue(intl, dataType, value)}`
     ));
-    const dueTime = formatDateTime(intl, task.dueAt);
 
     return (
         <ListRow
@@ -41,7 +34,7 @@ export const TaskRow = memo(function TaskRow({task, isOverdue}: Props) {
             leading={(
                 <IconTile
                     icon={isOverdue ? 'clock-outline' : 'file-text-outline'}
-                    color={isOverdue ? 'error' : 'link'}
+                    color={isOverdue ? 'error' : 'linkOnTint'}
                     backgroundColor={isOverdue ? 'errorTint' : 'primaryTint'}
                 />
             )}
@@ -54,13 +47,10 @@ export const TaskRow = memo(function TaskRow({task, isOverdue}: Props) {
                 tone='info'
             />
             {queuedDecision && <OutboxStateTag state={queuedDecision.state}/>}
-            <AppText
-                size='caption'
-                color={isOverdue ? 'error' : 'secondaryText'}
-                isBold={isOverdue}
-            >
-                {intl.formatMessage(isOverdue ? messages.overdue : messages.due, {dueTime})}
-            </AppText>
+            <DueTime
+                dueAt={task.dueAt}
+                isOverdue={isOverdue}
+            />
         </ListRow>
     );
 });

@@ -5,11 +5,11 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '@components/button';
 import {VISIBILITY_ICONS} from '@components/conversation/discussion_row';
 import {ErrorNotice} from '@components/error_notice';
+import {TextField} from '@components/form/text_field';
 import {Notice} from '@components/notice';
 import {OptionRow} from '@components/option_row';
 import {ScreenFooter} from '@components/screen_footer';
 import {Section} from '@components/section';
-import {TextField} from '@components/text_field';
 import {GUTTER} from '@constants/theme';
 import {MAX_TITLE_LENGTH} from '@contract/limits';
 import {conversationMessages, visibilityDescriptionMessages, visibilityMessages} from '@i18n/conversation_messages';
@@ -42,7 +42,7 @@ const messages = defineMessages({
 });
 
 const styles = StyleSheet.create({
-    fields: {gap: 12, paddingHorizontal: GUTTER, paddingTop: 20, paddingBottom: 12},
+    fields: {gap: 12, paddingHorizontal: GUTTER, paddingVertical: 12},
 });
 
 export function DiscussionForm({values, error, isSubmitting, onChange, onPickParticipants, onSubmit}: Props) {
@@ -51,6 +51,10 @@ export function DiscussionForm({values, error, isSubmitting, onChange, onPickPar
     const {title, participants} = values;
     const isTitleMissing = title.trim() === '';
     const isParticipantMissing = values.visibility === 'private' && participants.length === 0;
+
+    function removeParticipant(participantId: string) {
+        onChange({participants: participants.filter(({id}) => id !== participantId)});
+    }
 
     function submitForm() {
         setIsValidated(true);
@@ -93,7 +97,7 @@ export function DiscussionForm({values, error, isSubmitting, onChange, onPickPar
                             role='checkbox'
                             label={participant.displayName}
                             isChecked={true}
-                            onPress={() => onChange({participants: participants.filter((one) => one !== participant)})}
+                            onPress={() => removeParticipant(participant.id)}
                         />
                     ))}
                     <Button

@@ -6,15 +6,15 @@ import {StyleSheet, View} from 'react-native';
 import {useGetReadersInfiniteQuery} from '@client/rest/discussions';
 import {Button} from '@components/button';
 import {EmptyState} from '@components/empty_state';
+import {TextField} from '@components/form/text_field';
 import {OptionRow} from '@components/option_row';
 import {QueryView} from '@components/query_view';
 import {ScreenFooter} from '@components/screen_footer';
-import {TextField} from '@components/text_field';
 import {GUTTER} from '@constants/theme';
 import {useSnackBar} from '@context/snack_bar';
 import {MAX_INVITED_PARTICIPANT_COUNT, MAX_READER_QUERY_LENGTH} from '@contract/limits';
 import {useAppSelector} from '@hooks/store';
-import {useDebouncedValue} from '@hooks/use_debounced_value';
+import {SEARCH_DEBOUNCE_MS, useDebouncedValue} from '@hooks/use_debounced_value';
 import {defineMessages} from '@i18n/define_messages';
 import {selectCurrentUser} from '@selectors/session';
 
@@ -27,8 +27,6 @@ type Props = {
     onDone: () => void;
 };
 
-const DEBOUNCE_MS = 300;
-
 const messages = defineMessages({
     search: {id: 'participant_picker.search', defaultMessage: 'Search by name or email'},
     emptyTitle: {id: 'participant_picker.empty.title', defaultMessage: 'Nobody found'},
@@ -38,8 +36,8 @@ const messages = defineMessages({
 });
 
 const styles = StyleSheet.create({
-    search: {paddingHorizontal: GUTTER, paddingTop: 20, paddingBottom: 8},
-    list: {paddingHorizontal: GUTTER},
+    search: {paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 8},
+    list: {flexGrow: 1, paddingHorizontal: GUTTER},
 });
 
 /** Chooses among the document's readers. The server searches and pages them. */
@@ -48,7 +46,8 @@ export function ParticipantPicker({documentId, participants, onChange, onDone}: 
     const showSnackBar = useSnackBar();
     const currentUserId = useAppSelector((state) => selectCurrentUser(state)?.id);
     const [searchText, setSearchText] = useState('');
-    const query = useGetReadersInfiniteQuery({documentId, query: useDebouncedValue(searchText.trim(), DEBOUNCE_MS)});
+    const debouncedText = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+    const query = useGetReadersInfiniteQuery({documentId, query: debouncedText});
     const readers = useMemo(
         () => query.currentData?.pages.flatMap(({items}) => items).filter(({id}) => id !== currentUserId),
         [query.currentData, currentUserId],

@@ -1,9 +1,9 @@
 import {useIntl} from 'react-intl';
 import {Pressable, View} from 'react-native';
 
-import {AppText} from '@components/app_text';
 import {ListRow} from '@components/list_row';
-import {NotificationIcon} from '@components/notification_icon';
+import {NotificationIcon} from '@components/notifications/notification_icon';
+import {Caption} from '@components/secondary_text';
 import {Tag} from '@components/tag';
 import {MIN_TOUCH_SIZE} from '@constants/theme';
 import {createStylesHook} from '@context/theme';
@@ -62,12 +62,7 @@ export function NotificationRow({notification, onOpen, onMarkRead}: Props) {
                     tone='info'
                 />
             )}
-            <AppText
-                size='caption'
-                color='secondaryText'
-            >
-                {[actorName, formatDateTime(intl, createdAt)].filter(Boolean).join(' · ')}
-            </AppText>
+            <Caption>{[actorName, formatDateTime(intl, createdAt)].filter(Boolean).join(' · ')}</Caption>
         </ListRow>
     );
 }

@@ -4,7 +4,7 @@ import {AppText} from '@components/app_text';
 import {Icon, type IconName} from '@components/icon';
 import {IconTile} from '@components/icon_tile';
 import {ListRow} from '@components/list_row';
-import {OutboxStateTag} from '@components/outbox_state_tag';
+import {OutboxStateTag} from '@components/outbox/outbox_state_tag';
 import {useAppSelector} from '@hooks/store';
 import {describeOutboxItem, describeOutboxState} from '@i18n/outbox_messages';
 import {selectIsOnline} from '@selectors/device';
@@ -21,6 +21,7 @@ type Props = {
 const ICONS_BY_KIND: Record<OutboxItem['kind'], IconName> = {
     scan: 'camera-outline',
     upload: 'upload-outline',
+    fileReplacement: 'upload-outline',
     comment: 'message-text-outline',
     message: 'forum-outline',
     taskAction: 'clipboard-check-outline',

@@ -1,7 +1,7 @@
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
-import {AppText} from '@components/app_text';
+import {Caption} from '@components/secondary_text';
 import {createStylesHook} from '@context/theme';
 import {useAppSelector} from '@hooks/store';
 import {selectUploadProgress} from '@selectors/outbox';
@@ -26,12 +26,7 @@ export function UploadProgress({itemId}: Props) {
             <View style={styles.track}>
                 <View style={[styles.fill, {width: `${percentage}%`}]}/>
             </View>
-            <AppText
-                size='caption'
-                color='secondaryText'
-            >
-                {intl.formatNumber(percentage / 100, {style: 'percent'})}
-            </AppText>
+            <Caption>{intl.formatNumber(percentage / 100, {style: 'percent'})}</Caption>
         </View>
     );
 }

@@ -4,9 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/app_text';
 import {Avatar} from '@components/avatar';
 import {LabelledValue} from '@components/labelled_value';
-import {SettingsGroup} from '@components/settings_group';
+import {SecondaryText} from '@components/secondary_text';
 import {GUTTER} from '@constants/theme';
 import {defineMessages} from '@i18n/define_messages';
+
+import {SettingsGroup} from './settings_group';
 
 import type {User} from '@typings/api';
 
@@ -40,12 +42,7 @@ export function AccountCard({user}: {user: User}) {
                         >
                             {user.displayName}
                         </AppText>
-                        <AppText
-                            size='small'
-                            color='secondaryText'
-                        >
-                            {user.email}
-                        </AppText>
+                        <SecondaryText>{user.email}</SecondaryText>
                     </View>
                 </View>
                 <LabelledValue

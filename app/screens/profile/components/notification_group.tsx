@@ -1,10 +1,11 @@
 import {useIntl} from 'react-intl';
 
-import {SettingsGroup} from '@components/settings_group';
-import {SettingsSwitchRow} from '@components/settings_row';
 import {defineMessages} from '@i18n/define_messages';
 
 import {useChangeSetting} from '../use_change_setting';
+
+import {SettingsGroup} from './settings_group';
+import {SettingsSwitchRow} from './settings_row';
 
 import type {User} from '@typings/api';
 

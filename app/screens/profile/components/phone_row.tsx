@@ -4,14 +4,15 @@ import {useIntl} from 'react-intl';
 import {updateProfile} from '@actions/remote/profile';
 import {Button} from '@components/button';
 import {ErrorNotice} from '@components/error_notice';
-import {FormSheet} from '@components/form_sheet';
-import {SettingsRow} from '@components/settings_row';
-import {TextField} from '@components/text_field';
+import {TextField} from '@components/form/text_field';
+import {FormSheet} from '@components/sheet/form_sheet';
 import {isPhoneNumber, MAX_PHONE_NUMBER_LENGTH} from '@contract/phone-number';
 import {useAppDispatch} from '@hooks/store';
 import {useSubmit} from '@hooks/use_submit';
 import {commonMessages} from '@i18n/common_messages';
 import {defineMessages} from '@i18n/define_messages';
+
+import {SettingsRow} from './settings_row';
 
 import type {AppError} from '@typings/result';
 
@@ -21,7 +22,6 @@ type Props = {
 
 const messages = defineMessages({
     phone: {id: 'profile.phone', defaultMessage: 'Phone'},
-    notSet: {id: 'profile.phone.not_set', defaultMessage: 'Not set'},
     invalid: {id: 'profile.phone.invalid', defaultMessage: 'Enter a number such as +380 44 123 45 67.'},
 });
 
@@ -82,7 +82,7 @@ export function PhoneRow({phone}: Props) {
             <SettingsRow
                 icon='phone-outline'
                 label={intl.formatMessage(messages.phone)}
-                value={phone ?? intl.formatMessage(messages.notSet)}
+                value={phone ?? intl.formatMessage(commonMessages.notSet)}
                 onPress={() => setIsEditing(true)}
                 testID='profile.phone.row'
             />

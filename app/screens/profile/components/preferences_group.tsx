@@ -1,6 +1,5 @@
 import {useIntl} from 'react-intl';
 
-import {SettingsGroup} from '@components/settings_group';
 import {useAppDispatch, useAppSelector} from '@hooks/store';
 import {defineMessages} from '@i18n/define_messages';
 import {settingsChanged} from '@store/settings';
@@ -9,8 +8,9 @@ import {useChangeSetting} from '../use_change_setting';
 
 import {PhoneRow} from './phone_row';
 import {SelectRow} from './select_row';
+import {SettingsGroup} from './settings_group';
 
-import type {SelectOption} from '@components/select_sheet';
+import type {SelectOption} from '@components/sheet/select_sheet';
 import type {User} from '@typings/api';
 
 /** Each language is named in itself, so that a user can leave a language that they do not read. */

@@ -1,14 +1,14 @@
 import {useIntl} from 'react-intl';
 
 import {setAppLockEnabled} from '@actions/local/app_lock';
-import {SettingsGroup} from '@components/settings_group';
-import {SettingsSwitchRow} from '@components/settings_row';
-import {useSnackBar} from '@context/snack_bar';
 import {useAppDispatch, useAppSelector} from '@hooks/store';
+import {useErrorSnackBar} from '@hooks/use_error_snack_bar';
 import {useSubmit} from '@hooks/use_submit';
 import {defineMessages} from '@i18n/define_messages';
-import {formatError} from '@i18n/error_messages';
 import {selectIsAppLockEnabled, selectIsAppLockRequired, selectIsCaptureBlocked} from '@selectors/app_lock';
+
+import {SettingsGroup} from './settings_group';
+import {SettingsSwitchRow} from './settings_row';
 
 const messages = defineMessages({
     title: {id: 'profile.security', defaultMessage: 'Security'},
@@ -21,7 +21,7 @@ const messages = defineMessages({
 export function SecurityGroup() {
     const intl = useIntl();
     const dispatch = useAppDispatch();
-    const showSnackBar = useSnackBar();
+    const showError = useErrorSnackBar();
     const isEnabled = useAppSelector(selectIsAppLockEnabled);
     const isRequired = useAppSelector(selectIsAppLockRequired);
     const isCaptureBlocked = useAppSelector(selectIsCaptureBlocked);
@@ -29,7 +29,7 @@ export function SecurityGroup() {
     const [changeAppLock] = useSubmit(async (isOn: boolean) => {
         const error = await dispatch(setAppLockEnabled(isOn));
         if (error) {
-            showSnackBar({tone: 'error', text: formatError(intl, error)});
+            showError(error);
         }
     });
 

@@ -1,7 +1,8 @@
 import {useState} from 'react';
 
-import {SelectSheet, type SelectOption} from '@components/select_sheet';
-import {SettingsRow} from '@components/settings_row';
+import {SelectSheet, type SelectOption} from '@components/sheet/select_sheet';
+
+import {SettingsRow} from './settings_row';
 
 import type {IconName} from '@components/icon';
 

@@ -4,13 +4,15 @@ import {StyleSheet, View} from 'react-native';
 import {useGetOwnSubstitutionsQuery} from '@client/rest/substitutions';
 import {AppText} from '@components/app_text';
 import {Avatar} from '@components/avatar';
-import {SettingsGroup} from '@components/settings_group';
+import {Caption, SecondaryText} from '@components/secondary_text';
 import {GUTTER} from '@constants/theme';
 import {createStylesHook} from '@context/theme';
 import {useAppSelector} from '@hooks/store';
 import {defineMessages} from '@i18n/define_messages';
 import {selectCurrentUser} from '@selectors/session';
 import {formatCalendarDate} from '@utils/format';
+
+import {SettingsGroup} from './settings_group';
 
 import type {OwnSubstitution} from '@typings/api';
 
@@ -51,18 +53,10 @@ function SubstitutionRow({substitution: {user, substitute, startsOn, endsOn}}: {
             />
             <View style={styles.texts}>
                 <AppText color='headerText'>{displayName}</AppText>
-                <AppText
-                    size='small'
-                    color='secondaryText'
-                >
+                <SecondaryText>
                     {intl.formatMessage(isSubstitute ? messages.theirTasks : messages.ownTasks)}
-                </AppText>
-                <AppText
-                    size='caption'
-                    color='secondaryText'
-                >
-                    {[startsOn, endsOn].map((date) => formatCalendarDate(intl, date)).join(' – ')}
-                </AppText>
+                </SecondaryText>
+                <Caption>{[startsOn, endsOn].map((date) => formatCalendarDate(intl, date)).join(' – ')}</Caption>
             </View>
         </View>
     );

@@ -2,11 +2,12 @@ import {useState, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 
 import {Button} from '@components/button';
-import {FormScrollView} from '@components/form_scroll_view';
-import {MetadataField} from '@components/metadata_field';
+import {FormScrollView} from '@components/form/form_scroll_view';
+import {InvalidFieldsNotice} from '@components/form/invalid_fields_notice';
+import {MetadataField} from '@components/form/metadata_field';
+import {SelectField} from '@components/form/select_field';
+import {TextField} from '@components/form/text_field';
 import {ScreenFooter} from '@components/screen_footer';
-import {SelectField} from '@components/select_field';
-import {TextField} from '@components/text_field';
 import {parseMetadata} from '@contract/field-values';
 import {MAX_TITLE_LENGTH} from '@contract/limits';
 import {useSubmit} from '@hooks/use_submit';
@@ -83,6 +84,7 @@ export function DocumentForm({documentTypes, values, onChange, onSubmit, isIniti
                 />
             </FormScrollView>
             <ScreenFooter>
+                {isValidated && problems.size > 0 && <InvalidFieldsNotice/>}
                 <Button
                     label={intl.formatMessage(messages.upload)}
                     icon='upload-outline'

@@ -4,6 +4,7 @@ import {Pressable, ScrollView} from 'react-native';
 
 import {AppText} from '@components/app_text';
 import {createStylesHook} from '@context/theme';
+import {commonMessages} from '@i18n/common_messages';
 
 import {PagePhoto} from './page_photo';
 
@@ -56,7 +57,7 @@ export function PageStrip({pages, thumbnailHeight, selectedIndex, onSelect}: Pro
                     <Pressable
                         key={page.path}
                         role='button'
-                        aria-label={intl.formatMessage({id: 'scan.page', defaultMessage: 'Page {pageNumber}'}, {pageNumber: index + 1})}
+                        aria-label={intl.formatMessage(commonMessages.page, {pageNumber: index + 1})}
                         accessibilityState={{selected: isSelected}}
                         onPress={() => onSelect(index)}
                         style={({pressed}) => [thumbnailStyle, pressed && styles.pressed]}

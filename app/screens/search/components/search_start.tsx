@@ -1,7 +1,6 @@
 import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {AppText} from '@components/app_text';
 import {Button} from '@components/button';
 import {GroupHeading} from '@components/group_heading';
 import {IconButton} from '@components/icon_button';
@@ -9,6 +8,7 @@ import {Notice} from '@components/notice';
 import {OptionRow} from '@components/option_row';
 import {QueryView} from '@components/query_view';
 import {FilterRow} from '@components/search/filter_row';
+import {SecondaryText} from '@components/secondary_text';
 import {GUTTER} from '@constants/theme';
 import {useAppDispatch, useAppSelector} from '@hooks/store';
 import {useAppNavigation} from '@hooks/use_app_navigation';
@@ -76,13 +76,7 @@ function SavedFilters() {
     const query = useFilters();
 
     const hint = (
-        <AppText
-            size='small'
-            color='secondaryText'
-            style={styles.hint}
-        >
-            {intl.formatMessage(filterMessages.emptyDescription)}
-        </AppText>
+        <SecondaryText style={styles.hint}>{intl.formatMessage(filterMessages.emptyDescription)}</SecondaryText>
     );
     return (
         <>

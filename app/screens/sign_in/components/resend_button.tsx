@@ -1,7 +1,9 @@
 import {useEffect, useState} from 'react';
 import {useIntl} from 'react-intl';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '@components/button';
+import {SecondaryText} from '@components/secondary_text';
 import {defineMessages} from '@i18n/define_messages';
 
 type Props = {
@@ -15,6 +17,11 @@ const messages = defineMessages({
     countdown: {id: 'sign_in_code.resend_countdown', defaultMessage: 'New code in {remainingSeconds} s'},
 });
 
+// The countdown has the height of the button that replaces it.
+const styles = StyleSheet.create({
+    countdown: {paddingVertical: 14, textAlign: 'center'},
+});
+
 export function ResendButton({onResend}: Props) {
     const intl = useIntl();
     const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
@@ -25,11 +32,17 @@ export function ResendButton({onResend}: Props) {
         return () => clearInterval(timer);
     }, [isWaiting]);
 
+    if (isWaiting) {
+        return (
+            <SecondaryText style={styles.countdown}>
+                {intl.formatMessage(messages.countdown, {remainingSeconds})}
+            </SecondaryText>
+        );
+    }
     return (
         <Button
-            label={intl.formatMessage(isWaiting ? messages.countdown : messages.resend, {remainingSeconds})}
+            label={intl.formatMessage(messages.resend)}
             variant='tinted'
-            isDisabled={isWaiting}
             onPress={() => {
                 setRemainingSeconds(RESEND_DELAY_SECONDS);
                 onResend();

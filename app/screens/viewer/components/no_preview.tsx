@@ -1,5 +1,6 @@
 import {useIntl} from 'react-intl';
 
+import {getShareableFile} from '@client/rest/file_resources';
 import {Button} from '@components/button';
 import {EmptyState} from '@components/empty_state';
 import {useShareFile} from '@hooks/use_share_file';
@@ -21,7 +22,7 @@ const messages = defineMessages({
 /** Shown for a file that has no preview, or whose text preview is still being extracted. */
 export function NoPreview({documentId, file}: Props) {
     const intl = useIntl();
-    const [shareFile, isDownloading] = useShareFile(documentId, file);
+    const [shareFile, isDownloading] = useShareFile(getShareableFile(documentId, file));
     const reasonMessage = file.unavailableReason && unavailableReasonMessages[file.unavailableReason];
 
     return (

@@ -2,18 +2,18 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 
 import {useGetCachedPathQuery} from '@client/rest/files';
-import {Button} from '@components/button';
 import {EmptyState} from '@components/empty_state';
 import {QueryView} from '@components/query_view';
+import {RetryButton} from '@components/retry_button';
 import {useAppSelector} from '@hooks/store';
-import {commonMessages} from '@i18n/common_messages';
 import {defineMessages} from '@i18n/define_messages';
 
 import {PageView} from './page_view';
 
+import type {FileResource} from '@client/rest/file_resources';
+
 type Props = {
-    documentId: string;
-    fileId: string;
+    resource: FileResource;
     kind: 'pdf' | 'image';
     initialPageNumber: number;
 };
@@ -25,10 +25,10 @@ const messages = defineMessages({
 });
 
 /** Downloads the preview of a PDF or an image, unless it is cached, and shows it. */
-export function PagePreview({documentId, fileId, kind, initialPageNumber}: Props) {
+export function PagePreview({resource, kind, initialPageNumber}: Props) {
     const intl = useIntl();
-    const query = useGetCachedPathQuery({documentId, fileId, kind: 'preview'});
-    const downloadedFraction = useAppSelector((state) => state.previewProgress[fileId]);
+    const query = useGetCachedPathQuery(resource);
+    const downloadedFraction = useAppSelector((state) => state.previewProgress[resource.fileId]);
     const [hasFailed, setHasFailed] = useState(false);
 
     if (query.isFetching && downloadedFraction !== undefined) {
@@ -47,12 +47,7 @@ export function PagePreview({documentId, fileId, kind, initialPageNumber}: Props
                 title={intl.formatMessage(messages.failedTitle)}
                 description={intl.formatMessage(messages.failedDescription)}
             >
-                <Button
-                    label={intl.formatMessage(commonMessages.retry)}
-                    icon='refresh'
-                    variant='tinted'
-                    onPress={() => query.refetch().then(() => setHasFailed(false))}
-                />
+                <RetryButton onPress={() => query.refetch().then(() => setHasFailed(false))}/>
             </EmptyState>
         );
     }

@@ -8,6 +8,7 @@ import {Spinner} from '@components/spinner';
 import {GUTTER} from '@constants/theme';
 import {useServices} from '@context/services';
 import {createStylesHook, useTheme} from '@context/theme';
+import {commonMessages} from '@i18n/common_messages';
 import {logError} from '@utils/logger';
 
 import type {ViewerEvent, ViewerHandle} from '@typings/platform/viewer';
@@ -84,7 +85,7 @@ export function PageView({path, kind, initialPageNumber, onFailure}: Props) {
                         color='lightLabel'
                         isBold={true}
                     >
-                        {intl.formatMessage({id: 'viewer.page_indicator', defaultMessage: 'Page {pageNumber} of {pageCount}'}, {pageNumber, pageCount})}
+                        {intl.formatMessage(commonMessages.pageOfCount, {pageNumber, pageCount})}
                     </AppText>
                 </View>
             )}

@@ -2,7 +2,7 @@ import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
 import {OptionRow} from '@components/option_row';
-import {Sheet} from '@components/sheet';
+import {Sheet} from '@components/sheet/sheet';
 import {actionMessages} from '@i18n/action_messages';
 
 import type {DocumentDetail} from '@typings/api';

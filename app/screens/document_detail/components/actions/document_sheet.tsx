@@ -1,16 +1,10 @@
-import {useEffect, useState} from 'react';
-import {useIntl} from 'react-intl';
+import {useState} from 'react';
 
-import {FolderField} from '@components/folder_field';
-import {useServices} from '@context/services';
-import {logError} from '@utils/logger';
-
-import {FileField} from '../file_field';
+import {FolderField} from '@components/form/folder_field';
 
 import {DocumentMenu, type MenuItemName} from './document_menu';
+import {ReplaceFileSheet} from './replace_file_sheet';
 import {WriteSheet, type WriteSheetProps} from './write_sheet';
-
-import type {NamedOutboxFile} from '@typings/outbox';
 
 export type DocumentSheetName = 'menu' | MenuItemName;
 
@@ -31,33 +25,6 @@ function MoveSheet(props: WriteSheetProps) {
                 value={folderId}
                 excludedFolderId={props.document.folderId}
                 onChange={setFolderId}
-            />
-        </WriteSheet>
-    );
-}
-
-function ReplaceFileSheet(props: WriteSheetProps) {
-    const intl = useIntl();
-    const {files} = useServices();
-    const [file, setFile] = useState<NamedOutboxFile>();
-
-    // The picked file is the app's own copy, which nothing needs once it is removed or the sheet closes.
-    useEffect(() => function deletePickedFile() {
-        if (file) {
-            files.deleteFile(file.path).catch((cause) => logError(`deleting ${file.path} failed`, cause));
-        }
-    }, [file, files]);
-
-    return (
-        <WriteSheet
-            {...props}
-            action='replace_file'
-            write={file && {action: 'replace_file', file}}
-        >
-            <FileField
-                label={intl.formatMessage({id: 'document_action.choose_file', defaultMessage: 'Choose a file'})}
-                file={file}
-                onChange={setFile}
             />
         </WriteSheet>
     );

@@ -2,11 +2,12 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 
 import {AppText} from '@components/app_text';
-import {Sheet} from '@components/sheet';
+import {Sheet} from '@components/sheet/sheet';
 import {useAppStore} from '@hooks/store';
 import {useDraft} from '@hooks/use_draft';
 import {useSubmit} from '@hooks/use_submit';
 import {actionMessages} from '@i18n/action_messages';
+import {commonMessages} from '@i18n/common_messages';
 import {defineMessages} from '@i18n/define_messages';
 import {selectQueuedFileReplacement} from '@selectors/outbox';
 
@@ -19,7 +20,6 @@ import type {AppError} from '@typings/result';
 
 const messages = defineMessages({
     description: {id: 'document_action.replace_file.description', defaultMessage: 'The new file takes the place of the main file. Attachments stay.'},
-    chooseFile: {id: 'document_action.choose_file', defaultMessage: 'Choose a file'},
 });
 
 /** Queues a new main file. When the document has a failed replacement, the sheet edits that item. */
@@ -55,7 +55,7 @@ export function ReplaceFileSheet({document: {id: documentId, title}, shownVersio
         >
             <AppText>{intl.formatMessage(messages.description)}</AppText>
             <FileField
-                label={intl.formatMessage(messages.chooseFile)}
+                label={intl.formatMessage(commonMessages.chooseFile)}
                 file={file}
                 onChange={(newFile) => draft.setValue({files: newFile ? [newFile] : []})}
             />

@@ -1,7 +1,7 @@
 import {useIntl} from 'react-intl';
 
 import {AppText} from '@components/app_text';
-import {Sheet} from '@components/sheet';
+import {Sheet} from '@components/sheet/sheet';
 import {useSnackBar} from '@context/snack_bar';
 import {useDocumentWrite} from '@hooks/use_document_write';
 import {actionMessages} from '@i18n/action_messages';
@@ -22,7 +22,7 @@ export type WriteSheetProps = {
 };
 
 type Props = WriteSheetProps & {
-    action: MenuItemName;
+    action: Exclude<MenuItemName, 'replace_file'>;
 
     /** Undefined until the inputs in `children` are complete. */
     write: DocumentWrite | undefined;
@@ -31,7 +31,6 @@ type Props = WriteSheetProps & {
 
 const descriptionMessages = defineMessages({
     move: {id: 'document_action.move.description', defaultMessage: 'The folder decides who can see this document and work on its tasks.'},
-    replace_file: {id: 'document_action.replace_file.description', defaultMessage: 'The new file takes the place of the main file. Attachments stay.'},
     withdraw: {id: 'document_action.withdraw.description', defaultMessage: 'Open tasks are cancelled and the document becomes a draft. You can correct it and submit it again.'},
     submit: {id: 'document_action.submit.description', defaultMessage: 'Approval starts from the first stage. A type that needs no approval goes straight to the archive.'},
     archive: {id: 'document_action.archive.description', defaultMessage: 'The document stays in its folder and in search. You can restore it later.'},
@@ -40,7 +39,6 @@ const descriptionMessages = defineMessages({
 
 const successMessages = defineMessages({
     move: {id: 'document_action.move.success', defaultMessage: 'Document moved.'},
-    replace_file: {id: 'document_action.replace_file.success', defaultMessage: 'File replaced.'},
     withdraw: {id: 'document_action.withdraw.success', defaultMessage: 'Document withdrawn.'},
     submit: {id: 'document_action.submit.success', defaultMessage: 'Document submitted.'},
     archive: {id: 'document_action.archive.success', defaultMessage: 'Document archived.'},

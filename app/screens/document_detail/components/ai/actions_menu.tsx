@@ -2,7 +2,7 @@ import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
 import {OptionRow} from '@components/option_row';
-import {Sheet} from '@components/sheet';
+import {Sheet} from '@components/sheet/sheet';
 import {defineMessages} from '@i18n/define_messages';
 
 import type {AiAction} from '@typings/api';
@@ -21,7 +21,7 @@ const ICONS_BY_OUTPUT_MODE = {
 } as const;
 
 const outputModeMessages = defineMessages({
-    text: {id: 'ai.output.text', defaultMessage: 'Gives text that you can copy'},
+    text: {id: 'ai.output.text', defaultMessage: 'Creates text that you can copy'},
     metadata: {id: 'ai.output.metadata', defaultMessage: 'Proposes field values for you to confirm'},
     new_document: {id: 'ai.output.new_document', defaultMessage: 'Creates a draft in the same folder'},
 });

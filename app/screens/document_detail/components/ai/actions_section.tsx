@@ -10,7 +10,6 @@ import {useAppNavigation} from '@hooks/use_app_navigation';
 import {useSubmit} from '@hooks/use_submit';
 import {defineMessages} from '@i18n/define_messages';
 import {selectIsOnline} from '@selectors/device';
-import {toAppError} from '@utils/errors';
 
 import {ActionsMenu} from './actions_menu';
 import {Hint} from './hint';
@@ -81,7 +80,7 @@ export function ActionsSection({document, overview, hasLoadFailed, onReload}: Pr
                 onPress={needsReload ? onReload : () => setIsMenuOpen(true)}
                 testID='document_detail.ai_actions.button'
             />
-            {isOnline && <ErrorNotice error={error && toAppError(error)}/>}
+            {isOnline && <ErrorNotice error={error}/>}
             {runs.map((run) => (
                 <RunRow
                     key={run.id}

@@ -12,7 +12,6 @@ export const methodMessages = defineMessages({
 });
 
 export const aiMessages = defineMessages({
-    page: {id: 'ai.page', defaultMessage: 'Page {pageNumber}'},
     modelCaution: {id: 'ai.model_caution', defaultMessage: 'A language model can make mistakes. Check important details in the document.'},
 });
 
@@ -23,8 +22,8 @@ const modelFaultMessages = defineMessages({
     model_server_error: {id: 'ai.error.model_server_error', defaultMessage: 'The language model reported an error. Try again later.'},
     model_request_rejected: {id: 'ai.error.model_request_rejected', defaultMessage: 'The language model refused the request. Ask your administrator to check its settings.'},
     model_context_overflow: {id: 'ai.error.model_context_overflow', defaultMessage: 'The text does not fit the language model. Ask your administrator to check its context size.'},
-    model_output_truncated: {id: 'ai.error.model_output_truncated', defaultMessage: 'The answer of the language model was cut off.'},
-    model_output_invalid: {id: 'ai.error.model_output_invalid', defaultMessage: 'The answer of the language model could not be read.'},
+    model_output_truncated: {id: 'ai.error.model_output_truncated', defaultMessage: 'The language model’s answer was cut off.'},
+    model_output_invalid: {id: 'ai.error.model_output_invalid', defaultMessage: 'The language model’s answer could not be read.'},
 });
 
 function isModelFault(code: AiRunError): code is keyof typeof modelFaultMessages {

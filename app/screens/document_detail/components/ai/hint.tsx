@@ -1,6 +1,6 @@
 import {useIntl, type MessageDescriptor} from 'react-intl';
 
-import {AppText} from '@components/app_text';
+import {SecondaryText} from '@components/secondary_text';
 
 type Props = {
     message: MessageDescriptor;
@@ -9,11 +9,6 @@ type Props = {
 export function Hint({message}: Props) {
     const intl = useIntl();
     return (
-        <AppText
-            size='small'
-            color='secondaryText'
-        >
-            {intl.formatMessage(message)}
-        </AppText>
+        <SecondaryText>{intl.formatMessage(message)}</SecondaryText>
     );
 }

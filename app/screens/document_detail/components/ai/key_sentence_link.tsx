@@ -5,9 +5,8 @@ import {AppText} from '@components/app_text';
 import {MIN_TOUCH_SIZE} from '@constants/theme';
 import {createStylesHook} from '@context/theme';
 import {useAppNavigation} from '@hooks/use_app_navigation';
+import {commonMessages} from '@i18n/common_messages';
 import {defineMessages} from '@i18n/define_messages';
-
-import {aiMessages} from './ai_messages';
 
 import type {KeySentence, Summary} from '@typings/api';
 
@@ -55,7 +54,7 @@ export function KeySentenceLink({summary: {documentId, fileId}, sentence: {text,
                     size='small'
                     color='link'
                 >
-                    {intl.formatMessage(aiMessages.page, {pageNumber})}
+                    {intl.formatMessage(commonMessages.page, {pageNumber})}
                 </AppText>
             </View>
             <AppText size='small'>{text}</AppText>

@@ -21,7 +21,7 @@ type Props = {
 };
 
 const messages = defineMessages({
-    empty: {id: 'ai.proposal.empty', defaultMessage: 'No values were found with certainty, so nothing is proposed.'},
+    empty: {id: 'ai.proposal.empty', defaultMessage: 'No values could be identified with confidence.'},
     save: {id: 'ai.proposal.save', defaultMessage: 'Save selected values'},
     saved: {id: 'ai.proposal.saved', defaultMessage: 'Values saved.'},
 });

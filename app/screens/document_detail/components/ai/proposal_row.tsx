@@ -3,11 +3,12 @@ import {View} from 'react-native';
 
 import {AppText} from '@components/app_text';
 import {OptionRow} from '@components/option_row';
+import {Caption} from '@components/secondary_text';
 import {createStylesHook} from '@context/theme';
+import {commonMessages} from '@i18n/common_messages';
 import {defineMessages} from '@i18n/define_messages';
 import {formatFieldValue} from '@utils/format';
 
-import {aiMessages} from './ai_messages';
 import {Hint} from './hint';
 
 import type {FieldValue} from '@contract/field-values';
@@ -58,12 +59,9 @@ export function ProposalRow({field, proposal, currentValue, isSelectable, isChec
             )}
             {source && (
                 <View style={styles.source}>
-                    <AppText
-                        size='caption'
-                        color='secondaryText'
-                    >
-                        {`${intl.formatMessage(aiMessages.page, {pageNumber: source.pageNumber})}: ${source.text}`}
-                    </AppText>
+                    <Caption>
+                        {`${intl.formatMessage(commonMessages.page, {pageNumber: source.pageNumber})}: ${source.text}`}
+                    </Caption>
                 </View>
             )}
         </View>

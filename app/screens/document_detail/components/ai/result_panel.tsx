@@ -1,7 +1,7 @@
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
-import {AppText} from '@components/app_text';
+import {Caption} from '@components/secondary_text';
 import {createStylesHook} from '@context/theme';
 import {formatDateTime} from '@utils/format';
 
@@ -34,20 +34,13 @@ export function ResultPanel({result: {method, createdAt}, testID, children}: Pro
             testID={testID}
         >
             <View style={styles.header}>
-                <AppText
-                    size='caption'
-                    color='secondaryText'
+                <Caption
                     isBold={true}
                     style={styles.method}
                 >
                     {intl.formatMessage(methodMessages[method])}
-                </AppText>
-                <AppText
-                    size='caption'
-                    color='secondaryText'
-                >
-                    {formatDateTime(intl, createdAt)}
-                </AppText>
+                </Caption>
+                <Caption>{formatDateTime(intl, createdAt)}</Caption>
             </View>
             {children}
             {method === 'language_model' && <Hint message={aiMessages.modelCaution}/>}

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {AppText} from '@components/app_text';
 import {Button} from '@components/button';
+import {Caption} from '@components/secondary_text';
 import {Tag} from '@components/tag';
 import {createStylesHook} from '@context/theme';
 import {commonMessages} from '@i18n/common_messages';
@@ -66,12 +67,7 @@ export function RunRow({run, onOpen, onRetry}: Props) {
                             label={intl.formatMessage(stateMessages[run.state])}
                             tone={TONES_BY_STATE[run.state]}
                         />
-                        <AppText
-                            size='caption'
-                            color='secondaryText'
-                        >
-                            {formatDateTime(intl, run.createdAt)}
-                        </AppText>
+                        <Caption>{formatDateTime(intl, run.createdAt)}</Caption>
                     </View>
                 </View>
                 {onPress && (

@@ -1,6 +1,6 @@
 import {useGetAiRunQuery} from '@client/rest/ai';
 import {QueryView} from '@components/query_view';
-import {Sheet} from '@components/sheet';
+import {Sheet} from '@components/sheet/sheet';
 
 import {ProposalForm} from './proposal_form';
 import {TextResult} from './text_result';

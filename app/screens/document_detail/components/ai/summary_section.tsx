@@ -12,7 +12,6 @@ import {useTheme} from '@context/theme';
 import {useAppSelector} from '@hooks/store';
 import {defineMessages} from '@i18n/define_messages';
 import {selectIsOnline} from '@selectors/device';
-import {toAppError} from '@utils/errors';
 
 import {formatRunError} from './ai_messages';
 import {Hint} from './hint';
@@ -109,7 +108,7 @@ export function SummarySection({document, summary}: Props) {
                     text={formatRunError(intl, summary.error)}
                 />
             )}
-            {isOnline ? <ErrorNotice error={error && toAppError(error)}/> : <Hint message={messages.offline}/>}
+            {isOnline ? <ErrorNotice error={error}/> : <Hint message={messages.offline}/>}
             <Button
                 label={intl.formatMessage(messages.summarise)}
                 icon='creation-outline'

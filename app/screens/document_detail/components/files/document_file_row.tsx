@@ -1,5 +1,6 @@
 import {useIntl} from 'react-intl';
 
+import {getShareableFile} from '@client/rest/file_resources';
 import {DownloadButton} from '@components/download_button';
 import {FileRow} from '@components/file_row';
 import {useAppNavigation} from '@hooks/use_app_navigation';
@@ -28,12 +29,7 @@ export function DocumentFileRow({documentId, file}: Props) {
             fileName={file.fileName}
             byteCount={file.byteCount}
             note={intl.formatMessage(getTextStatusMessage(file))}
-            trailing={(
-                <DownloadButton
-                    documentId={documentId}
-                    file={file}
-                />
-            )}
+            trailing={<DownloadButton file={getShareableFile(documentId, file)}/>}
             onPress={() => navigation.navigate('Viewer', {documentId, fileId: file.id})}
             testID='document_detail.file.row'
         />

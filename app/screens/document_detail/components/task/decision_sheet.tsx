@@ -2,9 +2,10 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 
 import {AppText} from '@components/app_text';
-import {FormSheet} from '@components/form_sheet';
-import {ForwardFields} from '@components/forward_fields';
-import {TextField} from '@components/text_field';
+import {ForwardFields} from '@components/form/forward_fields';
+import {TextField} from '@components/form/text_field';
+import {FormSheet} from '@components/sheet/form_sheet';
+import {useServices} from '@context/services';
 import {MAX_NOTE_LENGTH, MIN_REJECT_REASON_LENGTH} from '@contract/limits';
 import {useDraft} from '@hooks/use_draft';
 import {useSubmit} from '@hooks/use_submit';
@@ -69,6 +70,7 @@ function buildDecision(
 
 export function DecisionSheet({action, editedItem, document, shownVersion, onDecided, onClose}: Props) {
     const intl = useIntl();
+    const {playHapticFeedback} = useServices();
     const draft = useDraft(`${action}/${document.id}`, getInitialInput(editedItem?.payload), editedItem);
     const {enqueueAction, isTaskClosed, error} = useTaskSubmission(document, shownVersion.version, draft.enqueueDraft);
     const [isValidated, setIsValidated] = useState(false);
@@ -82,6 +84,7 @@ export function DecisionSheet({action, editedItem, document, shownVersion, onDec
     const [submitDecision, isSubmitting] = useSubmit(async () => {
         setIsValidated(!decision);
         if (decision && await enqueueAction(decision)) {
+            playHapticFeedback('decision');
             onDecided();
             onClose();
         }

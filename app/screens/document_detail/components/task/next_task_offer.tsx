@@ -1,7 +1,7 @@
 import {useIntl} from 'react-intl';
 
-import {AppText} from '@components/app_text';
 import {Button} from '@components/button';
+import {SecondaryText} from '@components/secondary_text';
 import {useAppSelector} from '@hooks/store';
 import {useAppNavigation} from '@hooks/use_app_navigation';
 import {useInbox} from '@hooks/use_inbox';
@@ -38,13 +38,9 @@ export function NextTaskOffer({currentDocumentId}: Props) {
     }
     return (
         <>
-            <AppText
-                size='small'
-                color='secondaryText'
-                numberOfLines={1}
-            >
+            <SecondaryText numberOfLines={1}>
                 {intl.formatMessage(messages.nextTitle, {title: nextTask.document.title})}
-            </AppText>
+            </SecondaryText>
             <Button
                 label={intl.formatMessage(messages.next)}
                 icon='arrow-right'

@@ -1,9 +1,8 @@
 import {useIntl} from 'react-intl';
 
+import {ButtonRow} from '@components/button_row';
 import {useAppNavigation} from '@hooks/use_app_navigation';
 import {actionMessages} from '@i18n/action_messages';
-
-import {ButtonRow} from '../button_row';
 
 import type {DecisionRequest} from './decision_sheet';
 import type {DocumentDetail} from '@typings/api';

@@ -1,13 +1,12 @@
 import {useAppSelector} from '@hooks/store';
-import {isDecision, selectDecidedTaskIds, selectOutboxItems} from '@selectors/outbox';
+import {isDecision, selectDecidedTaskIds, selectVersionedItems} from '@selectors/outbox';
 
 import type {RootState} from '@store/create_store';
 import type {DocumentDetail} from '@typings/api';
 
-/** Returns the task action to report: a failed one, which blocks the rest, else the last one. */
+/** Returns the action to report: a failed one, which blocks the rest, else the last one. */
 function selectQueuedAction(state: RootState, documentId: string) {
-    const allActions = selectOutboxItems(state).filter((item) => item.kind === 'taskAction');
-    const actions = allActions.filter((item) => item.payload.documentId === documentId);
+    const actions = selectVersionedItems(state, documentId);
     return actions.find((item) => item.state === 'failed') ?? actions.at(-1);
 }
 

@@ -1,12 +1,12 @@
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
-import {AppText} from '@components/app_text';
 import {Section} from '@components/section';
 import {defineMessages} from '@i18n/define_messages';
-import {formatDateTime} from '@utils/format';
 
+import {ApprovalSheetRow} from './approval_sheet_row';
 import {EventStep} from './event_step';
+import {StageDueTime} from './stage_due_time';
 import {TimelineStep} from './timeline_step';
 
 import type {DocumentDetail} from '@typings/api';
@@ -19,7 +19,6 @@ const messages = defineMessages({
     title: {id: 'timeline.title', defaultMessage: 'Movement'},
     assignees: {id: 'timeline.assignees', defaultMessage: 'Now with {names}'},
     noAssignee: {id: 'timeline.no_assignee', defaultMessage: 'Waiting for an administrator to assign someone'},
-    due: {id: 'timeline.due', defaultMessage: 'Due {dueTime}'},
     next: {id: 'timeline.next', defaultMessage: 'Upcoming stage'},
 });
 
@@ -50,12 +49,7 @@ export function TimelineSection({document}: Props) {
                         caption={intl.formatMessage(names ? messages.assignees : messages.noAssignee, {names})}
                         isLast={upcomingStages.length === 0}
                     >
-                        <AppText
-                            size='caption'
-                            color='secondaryText'
-                        >
-                            {intl.formatMessage(messages.due, {dueTime: formatDateTime(intl, dueAt)})}
-                        </AppText>
+                        <StageDueTime dueAt={dueAt}/>
                     </TimelineStep>
                 )}
                 {upcomingStages.map((stage, index) => (
@@ -68,6 +62,7 @@ export function TimelineSection({document}: Props) {
                     />
                 ))}
             </View>
+            <ApprovalSheetRow document={document}/>
         </Section>
     );
 }

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import {AppText} from '@components/app_text';
 import {Icon} from '@components/icon';
+import {Caption} from '@components/secondary_text';
 import {createStylesHook, useTheme} from '@context/theme';
 
 import type {ReactNode} from 'react';
@@ -62,12 +63,7 @@ export function TimelineStep({kind, title, caption, isLast, children}: Props) {
                 >
                     {title}
                 </AppText>
-                <AppText
-                    size='caption'
-                    color='secondaryText'
-                >
-                    {caption}
-                </AppText>
+                <Caption>{caption}</Caption>
                 {children}
             </View>
         </View>

@@ -2,11 +2,12 @@ import {useIntl} from 'react-intl';
 import {Pressable, StyleSheet, View} from 'react-native';
 
 import {AppText} from '@components/app_text';
+import {BottomBar} from '@components/bottom_bar';
 import {Button} from '@components/button';
 import {GUTTER} from '@constants/theme';
+import {commonMessages} from '@i18n/common_messages';
 import {defineMessages} from '@i18n/define_messages';
 
-import {scanMessages} from '../../scan_messages';
 import {PagePhoto} from '../page_photo';
 import {ToolButton} from '../tool_button';
 
@@ -44,7 +45,7 @@ export function CameraControls({pages, retakenPageIndex, isCapturing, onCapture,
     const captionValues = {pageCount: pages.length, pageNumber: thumbnailIndex + 1};
 
     return (
-        <View style={styles.controls}>
+        <BottomBar style={styles.controls}>
             <View style={styles.side}>
                 {thumbnailPage ? (
                     <Pressable
@@ -71,7 +72,7 @@ export function CameraControls({pages, retakenPageIndex, isCapturing, onCapture,
                 ) : (
                     <ToolButton
                         icon='paperclip'
-                        label={intl.formatMessage(scanMessages.chooseFile)}
+                        label={intl.formatMessage(commonMessages.chooseFile)}
                         color='lightLabel'
                         isDisabled={isCapturing}
                         onPress={onChooseFile}
@@ -90,13 +91,13 @@ export function CameraControls({pages, retakenPageIndex, isCapturing, onCapture,
             <View style={styles.side}>
                 {pages.length > 0 && !isRetaking && (
                     <Button
-                        label={intl.formatMessage(scanMessages.next)}
+                        label={intl.formatMessage(commonMessages.next)}
                         isDisabled={isCapturing}
                         onPress={() => onReview(0)}
                         testID='scan.next.button'
                     />
                 )}
             </View>
-        </View>
+        </BottomBar>
     );
 }

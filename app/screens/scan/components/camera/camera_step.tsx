@@ -10,11 +10,12 @@ import {GUTTER} from '@constants/theme';
 import {useServices} from '@context/services';
 import {MAX_SCAN_PAGE_COUNT} from '@contract/limits';
 import {useAppSelector} from '@hooks/store';
+import {useLayoutSize} from '@hooks/use_layout_size';
 import {defineMessages} from '@i18n/define_messages';
+import {selectIsAppLocked} from '@selectors/app_lock';
 import {selectIsForeground} from '@selectors/device';
 import {fitRectangle} from '@utils/geometry';
 
-import {useLayoutSize} from '../../use_layout_size';
 import {usePageCapture} from '../../use_page_capture';
 import {OutlineOverlay} from '../outline_overlay';
 
@@ -56,7 +57,8 @@ export function CameraStep({pages, retakenPageIndex, isPaused, onCapture, onChoo
     const intl = useIntl();
     const {Preview} = useServices().camera;
     const isForeground = useAppSelector(selectIsForeground);
-    const isActive = useIsFocused() && isForeground && !isPaused;
+    const isAppLocked = useAppSelector(selectIsAppLocked);
+    const isActive = useIsFocused() && isForeground && !isAppLocked && !isPaused;
     const [isTorchOn, setIsTorchOn] = useState(false);
     const [previewSize, measurePreview] = useLayoutSize();
     const keptPages = useMemo(() => pages.filter((_, index) => index !== retakenPageIndex), [pages, retakenPageIndex]);

@@ -5,8 +5,7 @@ import {Button} from '@components/button';
 import {EmptyState} from '@components/empty_state';
 import {Screen} from '@components/screen';
 import {useServices} from '@context/services';
-
-import {scanMessages} from '../../scan_messages';
+import {commonMessages} from '@i18n/common_messages';
 
 type Props = {
     hasPages: boolean;
@@ -40,10 +39,10 @@ export function PermissionGate({hasPages, onChooseFile, onReview, onBack, childr
             <EmptyState
                 icon='camera-outline'
                 title={intl.formatMessage({id: 'scan.permission.title', defaultMessage: 'Camera access is off'})}
-                description={intl.formatMessage({id: 'scan.permission.description', defaultMessage: 'Paraph needs the camera to scan paper documents. Allow it in the settings of your phone.'})}
+                description={intl.formatMessage({id: 'scan.permission.description', defaultMessage: 'Paraph needs the camera to scan paper documents. Allow it in your phone’s settings.'})}
             >
                 <Button
-                    label={intl.formatMessage({id: 'scan.permission.open_settings', defaultMessage: 'Open settings'})}
+                    label={intl.formatMessage(commonMessages.openSettings)}
                     onPress={openSystemSettings}
                 />
                 {hasPages ? (
@@ -54,7 +53,7 @@ export function PermissionGate({hasPages, onChooseFile, onReview, onBack, childr
                     />
                 ) : (
                     <Button
-                        label={intl.formatMessage(scanMessages.chooseFile)}
+                        label={intl.formatMessage(commonMessages.chooseFile)}
                         variant='tinted'
                         icon='paperclip'
                         onPress={onChooseFile}

@@ -2,14 +2,14 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
-import {AppText} from '@components/app_text';
+import {Caption} from '@components/secondary_text';
 import {GUTTER, MIN_TOUCH_SIZE} from '@constants/theme';
 import {createStylesHook} from '@context/theme';
+import {useLayoutSize} from '@hooks/use_layout_size';
 import {defineMessages} from '@i18n/define_messages';
 import {isValidCrop} from '@utils/camera_coordinates';
 import {clampToImage, fitRectangle, IMAGE_CORNERS, mapCorners, rotateCorners, rotateSize} from '@utils/geometry';
 
-import {useLayoutSize} from '../../use_layout_size';
 import {PagePhoto} from '../page_photo';
 
 import {CornerHandle} from './corner_handle';
@@ -108,13 +108,9 @@ export function CornerEditor({page, onChange}: Props) {
                     />
                 )}
             </View>
-            <AppText
-                size='caption'
-                color='secondaryText'
-                style={styles.hint}
-            >
+            <Caption style={styles.hint}>
                 {intl.formatMessage(page.corners ? messages.cropped : messages.whole)}
-            </AppText>
+            </Caption>
         </View>
     );
 }

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
-import {ConfirmSheet} from '@components/confirm_sheet';
+import {ConfirmSheet} from '@components/sheet/confirm_sheet';
 import {commonMessages} from '@i18n/common_messages';
 import {defineMessages} from '@i18n/define_messages';
 

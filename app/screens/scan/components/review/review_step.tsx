@@ -1,13 +1,13 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
-import {Button} from '@components/button';
+import {ButtonRow} from '@components/button_row';
 import {Screen} from '@components/screen';
 import {ScreenFooter} from '@components/screen_footer';
 import {MAX_SCAN_PAGE_COUNT} from '@contract/limits';
+import {commonMessages} from '@i18n/common_messages';
 import {defineMessages} from '@i18n/define_messages';
 
-import {scanMessages} from '../../scan_messages';
 import {PageStrip} from '../page_strip';
 import {ToolButton} from '../tool_button';
 
@@ -27,7 +27,6 @@ type Props = {
 };
 
 const messages = defineMessages({
-    title: {id: 'scan.review.title', defaultMessage: 'Page {pageNumber} of {pageCount}'},
     addPage: {id: 'scan.review.add_page', defaultMessage: 'Add page'},
     moveEarlier: {id: 'scan.review.move_earlier', defaultMessage: 'Move left'},
     moveLater: {id: 'scan.review.move_later', defaultMessage: 'Move right'},
@@ -36,8 +35,6 @@ const messages = defineMessages({
 const styles = StyleSheet.create({
     order: {flexDirection: 'row', alignItems: 'center', paddingTop: 8},
     strip: {flex: 2, flexDirection: 'row', justifyContent: 'center'},
-    buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-    button: {flexGrow: 1},
 });
 
 export function ReviewStep({pages, pageIndex, onSelect, onChange, onOpenCamera, onDone, onBack}: Props) {
@@ -65,7 +62,7 @@ export function ReviewStep({pages, pageIndex, onSelect, onChange, onOpenCamera, 
 
     return (
         <Screen
-            title={intl.formatMessage(messages.title, values)}
+            title={intl.formatMessage(commonMessages.pageOfCount, values)}
             onBack={onBack}
             testID='scan.review.screen'
         >
@@ -106,22 +103,18 @@ export function ReviewStep({pages, pageIndex, onSelect, onChange, onOpenCamera, 
                 onDelete={deletePage}
             />
             <ScreenFooter>
-                <View style={styles.buttons}>
-                    <Button
-                        label={intl.formatMessage(messages.addPage)}
-                        variant='tinted'
-                        isDisabled={pages.length >= MAX_SCAN_PAGE_COUNT}
-                        onPress={onOpenCamera}
-                        style={styles.button}
-                        testID='scan.review.add.button'
-                    />
-                    <Button
-                        label={intl.formatMessage(scanMessages.next)}
-                        onPress={onDone}
-                        style={styles.button}
-                        testID='scan.review.next.button'
-                    />
-                </View>
+                <ButtonRow buttons={[{
+                    label: intl.formatMessage(messages.addPage),
+                    variant: 'tinted',
+                    isDisabled: pages.length >= MAX_SCAN_PAGE_COUNT,
+                    onPress: onOpenCamera,
+                    testID: 'scan.review.add.button',
+                }, {
+                    label: intl.formatMessage(commonMessages.next),
+                    onPress: onDone,
+                    testID: 'scan.review.next.button',
+                }]}
+                />
             </ScreenFooter>
         </Screen>
     );

@@ -1,0 +1,1 @@
+export type HapticEvent = 'selection' | 'capture' | 'decision';
