@@ -12,6 +12,7 @@ export interface FileFormat {
 
 const OFFICE_OPEN_XML = 'application/vnd.openxmlformats-officedocument';
 const OPEN_DOCUMENT = 'application/vnd.oasis.opendocument';
+const OFFICE_FORMAT = { reader: 'office', previewKind: 'text' } as const;
 
 /** The formats that have text and a preview. Any other file is only stored. */
 export const FILE_FORMATS: FileFormat[] = [
@@ -23,22 +24,14 @@ export const FILE_FORMATS: FileFormat[] = [
   { extension: '.tiff', mimeType: 'image/tiff', reader: 'image', previewKind: 'pdf' },
   { extension: '.heic', mimeType: 'image/heic', reader: 'heic', previewKind: 'image' },
   { extension: '.heif', mimeType: 'image/heif', reader: 'heic', previewKind: 'image' },
-  {
-    extension: '.docx',
-    mimeType: `${OFFICE_OPEN_XML}.wordprocessingml.document`,
-    reader: 'office',
-    previewKind: 'text',
-  },
-  { extension: '.xlsx', mimeType: `${OFFICE_OPEN_XML}.spreadsheetml.sheet`, reader: 'office', previewKind: 'text' },
-  {
-    extension: '.pptx',
-    mimeType: `${OFFICE_OPEN_XML}.presentationml.presentation`,
-    reader: 'office',
-    previewKind: 'text',
-  },
-  { extension: '.odt', mimeType: `${OPEN_DOCUMENT}.text`, reader: 'office', previewKind: 'text' },
-  { extension: '.ods', mimeType: `${OPEN_DOCUMENT}.spreadsheet`, reader: 'office', previewKind: 'text' },
-  { extension: '.odp', mimeType: `${OPEN_DOCUMENT}.presentation`, reader: 'office', previewKind: 'text' },
+  { extension: '.docx', mimeType: `${OFFICE_OPEN_XML}.wordprocessingml.document`, ...OFFICE_FORMAT },
+  { extension: '.xlsx', mimeType: `${OFFICE_OPEN_XML}.spreadsheetml.sheet`, ...OFFICE_FORMAT },
+  { extension: '.pptx', mimeType: `${OFFICE_OPEN_XML}.presentationml.presentation`, ...OFFICE_FORMAT },
+  { extension: '.docm', mimeType: 'application/vnd.ms-word.document.macroenabled.12', ...OFFICE_FORMAT },
+  { extension: '.xlsm', mimeType: 'application/vnd.ms-excel.sheet.macroenabled.12', ...OFFICE_FORMAT },
+  { extension: '.odt', mimeType: `${OPEN_DOCUMENT}.text`, ...OFFICE_FORMAT },
+  { extension: '.ods', mimeType: `${OPEN_DOCUMENT}.spreadsheet`, ...OFFICE_FORMAT },
+  { extension: '.odp', mimeType: `${OPEN_DOCUMENT}.presentation`, ...OFFICE_FORMAT },
   { extension: '.doc', mimeType: 'application/msword', reader: 'doc', previewKind: 'text' },
   { extension: '.txt', mimeType: 'text/plain', reader: 'text', previewKind: 'text' },
 ];

@@ -111,6 +111,15 @@ describe('XLSX text', () => {
   });
 });
 
+it.each([
+  ['ms-word.document', (parts) => createDocx(buildParagraph('12'), parts)],
+  ['ms-excel.sheet', (parts) => createXlsx('<c><v>12</v></c>', parts)],
+])('reads the text of a macro-enabled %s', async (format, createFile) => {
+  const contentTypes = `<Types><Override ContentType="application/vnd.${format}.macroEnabled.main+xml"/></Types>`;
+
+  expect(await extractText('file', createFile({ '[Content_Types].xml': contentTypes }))).toBe('12');
+});
+
 describe('PPTX text', () => {
   it('follows the slide numbers', async () => {
     const content = createZip({
@@ -150,6 +159,12 @@ describe('plain text', () => {
     ['Windows-1251', Buffer.from([0xca, 0xe8, 0xbf, 0xe2])],
   ])('is decoded from %s', async (_encoding, content) => {
     expect(await extractText('file.txt', content)).toBe('Київ');
+  });
+
+  it('is decoded from Windows-1252', async () => {
+    const content = Buffer.from('Caf\xE9 M\xFCller \x96 \xA31,200', 'latin1');
+
+    expect(await extractText('file.txt', content)).toBe('Café Müller – £1,200');
   });
 
   it('is not extracted past the length limit', async () => {

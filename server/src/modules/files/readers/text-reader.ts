@@ -1,13 +1,16 @@
 import { isUtf8 } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 
+import iconv from 'iconv-lite';
+
 import type { FileReader } from './file-reader.ts';
 import { splitIntoPages } from './text-pages.ts';
 
 const UTF16_ENCODING_BY_BYTE_ORDER_MARK: Record<string, string> = { fffe: 'utf-16le', feff: 'utf-16be' };
 
-/** The encoding of Ukrainian text from older Windows programs and bank exports. It includes ASCII. */
-const LEGACY_ENCODING = 'windows-1251';
+const SAMPLE_BYTES = 1024 * 1024;
+/** Both Windows code pages have their letters in this range. Accented Latin letters rarely stand side by side. */
+const CYRILLIC_WORD_PATTERN = /[\xC0-\xFF]{2}/;
 const TAB_CODE = 9;
 
 function findUtf16Encoding(content: Buffer): string | undefined {
@@ -20,14 +23,17 @@ export function isPlainText(header: Buffer): boolean {
 
 /** Legacy Cyrillic text has almost no valid multi-byte sequence; truncated UTF-8 text has almost no invalid one. */
 function isMostlyUtf8(content: Buffer): boolean {
-  const sample = content.toString('utf8', 0, 1024 * 1024);
+  const sample = content.toString('utf8', 0, SAMPLE_BYTES);
   const invalidCount = sample.match(/\uFFFD/g)?.length ?? 0;
   const nonAsciiCount = sample.match(/\P{ASCII}/gu)?.length ?? 0;
   return invalidCount < nonAsciiCount / 2;
 }
 
 function detectEncoding(content: Buffer): string {
-  return findUtf16Encoding(content) ?? (isUtf8(content) || isMostlyUtf8(content) ? 'utf-8' : LEGACY_ENCODING);
+  if (isUtf8(content) || isMostlyUtf8(content)) {
+    return 'utf-8';
+  }
+  return CYRILLIC_WORD_PATTERN.test(content.toString('latin1')) ? 'windows-1251' : 'windows-1252';
 }
 
 export const textReader: FileReader = {
@@ -35,6 +41,6 @@ export const textReader: FileReader = {
 
   async readPages(filePath) {
     const content = await readFile(filePath);
-    return splitIntoPages(new TextDecoder(detectEncoding(content)).decode(content));
+    return splitIntoPages(iconv.decode(content, findUtf16Encoding(content) ?? detectEncoding(content)));
   },
 };
