@@ -1,6 +1,5 @@
 import type { Transaction } from 'sequelize';
 
-import { runTransaction } from '../../src/database/connection.ts';
 import { Document } from '../../src/models/document.ts';
 import { createComment } from '../../src/modules/comments/create-comment.ts';
 import { createDiscussion } from '../../src/modules/discussions/create-discussion.ts';

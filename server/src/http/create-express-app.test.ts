@@ -1,3 +1,6 @@
+import { PassThrough } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+
 import { pino } from 'pino';
 import supertest from 'supertest';
 import { expect, it } from 'vitest';
@@ -26,4 +29,15 @@ it('logs a request without its token, query or body', async () => {
 
   expect(logLines.join()).toContain('/auth/verify');
   expect(logLines.join()).not.toContain('secret');
+});
+
+it('logs no error for a download that the client cancels', async () => {
+  const logLines = [];
+  const logger = pino({ level: 'error' }, { write: (line) => logLines.push(line) });
+  const handleRequest = (_request, response) => pipeline(new PassThrough(), response.destroy());
+  const app = createExpressApp([{ method: 'get', path: '/', handleRequest }], { ...testServer.context, logger });
+
+  await expect(supertest(app).get('/')).rejects.toThrow('socket hang up');
+
+  expect(logLines).toEqual([]);
 });

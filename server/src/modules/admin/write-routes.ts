@@ -16,13 +16,17 @@ interface WriteRoute<Input, Result> {
 }
 
 /** Configuration writes of one environment run one at a time, so that checks across several records hold. */
+export async function lockConfiguration(environmentId: string, transaction: Transaction): Promise<void> {
+  await Environment.findByPk(environmentId, { lock: transaction.LOCK.NO_KEY_UPDATE, transaction });
+}
+
 export function runConfigurationTransaction<Result>(
   administrator: User,
   idempotencyKey: string | undefined,
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return runIdempotentTransaction(administrator, idempotencyKey, async (transaction) => {
-    await Environment.findByPk(administrator.environmentId, { lock: transaction.LOCK.NO_KEY_UPDATE, transaction });
+    await lockConfiguration(administrator.environmentId, transaction);
     return operation(transaction);
   });
 }

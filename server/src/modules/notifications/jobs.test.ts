@@ -5,7 +5,7 @@ import { createClient, postTaskAction } from '../../../test/client.ts';
 import { createContract, createContractInProcess, createOrganisation, createUser } from '../../../test/factories.ts';
 import { listNotificationEvents } from '../../../test/notifications.ts';
 import { testServer } from '../../../test/server.ts';
-import { executeScript } from '../../database/connection.ts';
+import { executeScript, runTransaction } from '../../database/connection.ts';
 import { runDueJobs } from '../../jobs/job-runner.ts';
 import { Notification } from '../../models/notification.ts';
 import { notificationJobs } from './jobs.ts';
@@ -121,6 +121,18 @@ describe('task emails', () => {
     await changeState(organisation);
 
     expect(await sendQueuedEmails(organisation.legal)).toEqual([]);
+  });
+
+  it('leaves a notification that another transaction has locked to the next run', async () => {
+    const { legal } = await createContractInProcess();
+    await runTransaction(async (transaction) => {
+      await Notification.findAll({ lock: true, transaction });
+      await runJobAfter(queueTaskEmailsJob, 11);
+    });
+
+    await runJobAfter(queueTaskEmailsJob, 12);
+
+    expect(await sendQueuedEmails(legal)).toHaveLength(1);
   });
 
   it('sends the email after the mail server recovers', async () => {

@@ -13,10 +13,6 @@ interface DeadlineNotice {
   notice: 'due_soon' | 'overdue';
 }
 
-const DELETE_PAST_STAGE_NOTICES_SQL = `
-  DELETE FROM stage_notices USING documents
-  WHERE documents.id = stage_notices.document_id AND documents.due_at IS DISTINCT FROM stage_notices.due_at`;
-
 /** The reminder is due when a quarter of the stage's time is left, and at most 24 hours before the deadline. */
 const FIND_DUE_NOTICES_SQL = `
   SELECT documents.id AS "documentId", due_at AS "dueAt",
@@ -57,7 +53,6 @@ export const notifyDeadlinesJob: Job = {
   name: 'notify-deadlines',
   schedule: '* * * * *',
   async run() {
-    await queryRows(DELETE_PAST_STAGE_NOTICES_SQL);
     for (const notice of await queryRows<DeadlineNotice>(FIND_DUE_NOTICES_SQL, { now: new Date() })) {
       await runTransaction((transaction) => sendDeadlineNotice(notice, transaction));
     }

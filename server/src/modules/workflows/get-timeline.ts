@@ -6,10 +6,9 @@ import { Folder } from '../../models/folder.ts';
 import { MovementEvent } from '../../models/movement-event.ts';
 import type { User } from '../../models/user.ts';
 import { serializeUserReference } from '../users/serialize-user.ts';
-import { getChangedApprovalIds } from './get-changed-approval-ids.ts';
 import type { movementEventSchema } from './schemas.ts';
 
-function findEvents(documentId: string, transaction: Transaction): Promise<MovementEvent[]> {
+export function findMovementEvents(documentId: string, transaction: Transaction): Promise<MovementEvent[]> {
   const stageIncludes = ['stage', 'targetStage'].map((association) => ({ association, attributes: ['name'] }));
   const userIncludes = ['actor', 'onBehalfOf', 'targetUser'].map((association) => ({
     association,
@@ -17,6 +16,13 @@ function findEvents(documentId: string, transaction: Transaction): Promise<Movem
   }));
   const include = [...stageIncludes, ...userIncludes];
   return MovementEvent.findAll({ where: { documentId }, include, order: ['id'], transaction });
+}
+
+/** Returns the ids of the approvals that a content change followed. `events` is a document's timeline, in order. */
+export function getChangedApprovalIds(events: MovementEvent[]): Set<string> {
+  const lastChangeIndex = events.findLastIndex(({ isContentChange }) => isContentChange);
+  const approvals = events.filter(({ action }, index) => action === 'approved' && index < lastChangeIndex);
+  return new Set(approvals.map(({ id }) => id));
 }
 
 async function findReadableFolderNames(viewer: User, events: MovementEvent[], transaction: Transaction) {
@@ -32,7 +38,7 @@ export async function getTimeline(
   documentId: string,
   transaction: Transaction,
 ): Promise<z.infer<typeof movementEventSchema>[]> {
-  const events = await findEvents(documentId, transaction);
+  const events = await findMovementEvents(documentId, transaction);
   const folderNamesById = await findReadableFolderNames(viewer, events, transaction);
   const changedApprovalIds = getChangedApprovalIds(events);
 
