@@ -3,9 +3,16 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { createEnvironment, createFolder, createUser } from '../../test/factories.ts';
+import { createContractInProcess, createEnvironment, createFolder, createUser } from '../../test/factories.ts';
+import { Task } from '../models/task.ts';
 import { User } from '../models/user.ts';
-import { canReadFolder, canWriteFolder, findReadableFolderIds, getReaderCondition } from './folder-access.ts';
+import {
+  canReadFolder,
+  canWriteFolder,
+  findReadableFolderIds,
+  getDocumentAccessCondition,
+  getReaderCondition,
+} from './folder-access.ts';
 
 it('gives the same result in memory as in both query directions', async () => {
   const roleKeys = fc.subarray(['legal', 'finance', 'hr'], { maxLength: 2 });
@@ -28,6 +35,17 @@ it('gives the same result in memory as in both query directions', async () => {
   );
 
   await fc.assert(property, { seed: 1, numRuns: 30 });
+});
+
+it.each([
+  { roles: ['legal'], expectedCount: 1 },
+  { roles: ["o'clerk"], expectedCount: 0 },
+  { roles: [], expectedCount: 0 },
+])('selects $expectedCount tasks for a user with roles $roles', async ({ roles, expectedCount }) => {
+  const [{ environment }] = await Promise.all([createContractInProcess(), createContractInProcess()]);
+  const user = await createUser(environment, { roles });
+
+  expect(await Task.count({ where: getDocumentAccessCondition(user, 'Task') })).toBe(expectedCount);
 });
 
 it('denies reading to a holder of the same role key in another environment', async () => {

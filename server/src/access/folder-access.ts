@@ -1,5 +1,6 @@
-import { Op, type Transaction, type WhereOptions } from 'sequelize';
+import { literal, Op, type WhereOptions } from 'sequelize';
 
+import { getDatabase } from '../database/connection.ts';
 import { Folder } from '../models/folder.ts';
 import type { User } from '../models/user.ts';
 
@@ -26,21 +27,31 @@ export function canWriteFolder(user: AccessSubject, folder: FolderAccess): boole
   return canReadFolder(user, folder) && hasRoleOrDepartment(user, folder.writeRoles, folder.writeDepartments);
 }
 
-/** Every query that returns or counts documents restricts `folderId` to this list. */
-export async function findReadableFolderIds(user: AccessSubject, transaction?: Transaction): Promise<string[]> {
+function buildReadableFolderSql({ environmentId, roles, departmentIds }: AccessSubject): string {
+  const escapeValue = (value: string) => getDatabase().escape(value);
+  return `environment_id = ${escapeValue(environmentId)} AND (
+    allowed_roles && ARRAY[${roles.map(escapeValue)}]::text[] OR
+    allowed_departments && ARRAY[${departmentIds.map(escapeValue)}]::uuid[])`;
+}
+
+/** Every query that starts from documents restricts `folderId` to this list. `onlyFolderId` narrows the list. */
+export async function findReadableFolderIds(user: AccessSubject, onlyFolderId?: string): Promise<string[]> {
   const folders = await Folder.findAll({
     attributes: ['id'],
-    where: {
-      environmentId: user.environmentId,
-      [Op.or]: [
-        { allowedRoles: { [Op.overlap]: user.roles } },
-        { allowedDepartments: { [Op.overlap]: user.departmentIds } },
-      ],
-    },
+    where: { [Op.and]: [literal(buildReadableFolderSql(user)), onlyFolderId ? { id: onlyFolderId } : {}] },
     raw: true,
-    transaction,
   });
   return folders.map((folder) => folder.id);
+}
+
+/**
+ * Returns the query condition for the rows of `modelName` whose document the user reads. It is a scalar subquery,
+ * because the planner can start a join from the folders, and would then visit all of their documents.
+ */
+export function getDocumentAccessCondition(user: AccessSubject, modelName: 'Task' | 'Notification') {
+  return literal(`(
+    SELECT ${buildReadableFolderSql(user)} FROM folders
+    WHERE id = (SELECT folder_id FROM documents WHERE id = "${modelName}".document_id))`);
 }
 
 /** Returns the query condition for the active users who read `folder`. */

@@ -10,6 +10,11 @@ export interface Mailer {
   sendMail(message: MailMessage): Promise<void>;
 }
 
+/** Connects and authenticates without sending a message. */
+export async function checkSmtpConnection(smtpUrl: string): Promise<void> {
+  await nodemailer.createTransport(smtpUrl).verify();
+}
+
 export function createSmtpMailer(smtpUrl: string, senderAddress: string): Mailer {
   const transport = nodemailer.createTransport(smtpUrl);
   return {

@@ -10,10 +10,10 @@ function describeRequestBody({ body, multipart }: Route): ZodOpenApiOperationObj
   if (!multipart) {
     return body && { required: true, content: { 'application/json': { schema: body } } };
   }
+  const fileSchema = multipart.maxFileCount > 1 ? z.array(binarySchema).max(multipart.maxFileCount) : binarySchema;
   const schema = z.object({
     ...(body instanceof z.ZodObject ? body.shape : {}),
-    [multipart.fieldName]:
-      multipart.maxFileCount > 1 ? z.array(binarySchema).max(multipart.maxFileCount) : binarySchema,
+    [multipart.fieldName]: multipart.isOptional ? fileSchema.optional() : fileSchema,
   });
   return { required: true, content: { 'multipart/form-data': { schema } } };
 }

@@ -3,6 +3,18 @@ import type { Transaction } from 'sequelize';
 import { queryRows, runTransaction } from '../database/connection.ts';
 import type { User } from '../models/user.ts';
 
+/** Returns the stored result of a completed request, so that a replay can skip the work before its transaction. */
+export async function findIdempotentResponse<Result>(
+  user: User,
+  idempotencyKey: string,
+): Promise<{ result: Result } | undefined> {
+  const [record] = await queryRows<{ response: { result: Result } }>(
+    'SELECT response FROM idempotency_records WHERE user_id = $userId AND key = $key',
+    { userId: user.id, key: idempotencyKey },
+  );
+  return record?.response;
+}
+
 /**
  * Runs `operation` at most once per user and key, and returns its JSON-serializable result.
  * A concurrent duplicate blocks on the primary key until the first request ends, then reads the stored result.

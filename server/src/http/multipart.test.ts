@@ -4,17 +4,16 @@ import { json } from 'node:stream/consumers';
 
 import { expect, it, onTestFinished } from 'vitest';
 
+import { signIn } from '../../dev/sign-in.ts';
 import { createOrganisation } from '../../test/factories.ts';
 import { testServer } from '../../test/server.ts';
-import { runTransaction } from '../database/connection.ts';
-import { createSession } from '../modules/auth/sessions.ts';
 
 it.each([
   ['/documents/upload', 'file_too_large'],
   ['/documents/scan', 'page_too_large'],
 ])('%s refuses a Content-Length of 1 GB before the body arrives', async (path, expectedCode) => {
   const { member } = await createOrganisation();
-  const { accessToken } = await runTransaction((transaction) => createSession(member, transaction));
+  const { accessToken } = await signIn(member);
   const headers = {
     Authorization: `Bearer ${accessToken}`,
     'Content-Type': 'multipart/form-data; boundary=part',

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { connectSocket, openSocket } from '../../dev/connect-socket.ts';
+import { signIn } from '../../dev/sign-in.ts';
 import { startServerProcess } from '../../dev/start-server-process.ts';
 import { createAdministeredOrganisation, putRecord } from '../../test/admin.ts';
 import { createTokenClient } from '../../test/client.ts';
@@ -19,7 +20,6 @@ import { postPrivateMessage } from '../../test/notifications.ts';
 import { testServer } from '../../test/server.ts';
 import { executeScript, runTransaction } from '../database/connection.ts';
 import { Session } from '../models/session.ts';
-import { createSession } from '../modules/auth/sessions.ts';
 import { notifyComment } from '../modules/notifications/notify-comment.ts';
 import { publishDocumentChange } from './publish.ts';
 
@@ -136,7 +136,7 @@ describe('authentication', () => {
 
   it('refuses a session without a registered device', async () => {
     const { member } = await createOrganisation();
-    const { accessToken } = await runTransaction((transaction) => createSession(member, transaction));
+    const { accessToken } = await signIn(member);
 
     expect(await getRefusalCode(JSON.stringify({ authorization: `Bearer ${accessToken}` }))).toBe(1008);
   });

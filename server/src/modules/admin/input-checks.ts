@@ -18,7 +18,7 @@ interface References {
 export async function assertReferencesExist(
   environmentId: string,
   references: References,
-  transaction: Transaction,
+  transaction?: Transaction,
 ): Promise<void> {
   const { roles = [], departmentIds = [], folderIds = [], userIds = [] } = references;
   const matchingRoles = await Role.findAll({ where: { environmentId, key: roles }, transaction });

@@ -1,4 +1,3 @@
-import type { Transaction } from 'sequelize';
 import { z } from 'zod';
 
 import { ModelError, type LanguageModel, type ModelFault } from '../../adapters/language-model.ts';
@@ -8,19 +7,13 @@ import { defineRoute } from '../../http/define-route.ts';
 import { runIdempotentTransaction } from '../../http/idempotency.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { AiRun } from '../../models/ai-run.ts';
-import type { User } from '../../models/user.ts';
-import { getReadableDocument } from '../documents/get-readable-document.ts';
+import { getReadableDocument, lockReadableDocument } from '../documents/get-readable-document.ts';
 import { getOverview } from './get-overview.ts';
 import { findSummary, requestActionRun, requestSummary } from './request-run.ts';
 import { modelStatusSchema, overviewSchema, runSchema, summarySchema } from './schemas.ts';
 import { serializeRun, serializeSummary } from './serializers.ts';
 
 const documentReferenceSchema = z.object({ documentId: z.uuid() });
-
-/** The lock makes simultaneous requests share one run, and keeps the version and the main file consistent. */
-function lockReadableDocument(user: User, documentId: string, transaction: Transaction) {
-  return getReadableDocument(user, documentId, { transaction, lock: transaction.LOCK.NO_KEY_UPDATE });
-}
 
 async function findConnectionFault(languageModel: LanguageModel | undefined): Promise<ModelFault | null> {
   try {

@@ -1,6 +1,6 @@
-import { Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
 
-import { getDatabase } from '../../database/connection.ts';
+import { runSnapshotTransaction } from '../../database/connection.ts';
 import { Comment } from '../../models/comment.ts';
 import { Department } from '../../models/department.ts';
 import { Discussion } from '../../models/discussion.ts';
@@ -12,8 +12,7 @@ import { Folder } from '../../models/folder.ts';
 import { Message } from '../../models/message.ts';
 import { Role } from '../../models/role.ts';
 import { User } from '../../models/user.ts';
-import { getChangedApprovalIds } from '../workflows/get-changed-approval-ids.ts';
-import { findMovementEvents } from '../workflows/get-timeline.ts';
+import { findMovementEvents, getChangedApprovalIds } from '../workflows/get-timeline.ts';
 
 const FORMAT_VERSION = 1;
 
@@ -55,8 +54,7 @@ async function findDiscussions(documentId: string, includePrivate: boolean, tran
 
 /** Reads everything about one document from one database snapshot. */
 export function loadDocumentRecord(documentId: string, includePrivateDiscussions: boolean) {
-  const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
-  return getDatabase().transaction({ isolationLevel }, async (transaction) => {
+  return runSnapshotTransaction(async (transaction) => {
     const include = { association: 'owner', attributes: USER_ATTRIBUTES };
     const document = await Document.findByPk(documentId, { include, rejectOnEmpty: true, transaction });
     return {

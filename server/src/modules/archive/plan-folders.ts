@@ -2,11 +2,11 @@ import type { Transaction } from 'sequelize';
 
 import { MAX_NAME_LENGTH } from '../../contract/admin-input.ts';
 import { ApiError } from '../../errors.ts';
-import { Environment } from '../../models/environment.ts';
 import { Folder } from '../../models/folder.ts';
 import { normalizeText } from '../../text-processing/normalize-text.ts';
 import { findDepartmentNames } from '../admin/departments/find-department-names.ts';
 import { nameSchema } from '../admin/schemas.ts';
+import { lockConfiguration } from '../admin/write-routes.ts';
 import { recordAuditEvents } from '../audit/record-audit-event.ts';
 import type { ImportTarget } from './load-import-target.ts';
 
@@ -30,7 +30,7 @@ function parseFolderName(text: string, folderPath: string): string {
  */
 export async function planFolders(target: ImportTarget, folderPaths: Iterable<string>, transaction: Transaction) {
   const environmentId = target.environment.id;
-  await Environment.findByPk(environmentId, { lock: transaction.LOCK.NO_KEY_UPDATE, transaction });
+  await lockConfiguration(environmentId, transaction);
   const existingFolders = await Folder.findAll({ where: { environmentId }, transaction });
   const foldersByKey = new Map(existingFolders.map((folder) => [getSiblingKey(folder.parentId, folder.name), folder]));
   const newFolders: Folder[] = [];

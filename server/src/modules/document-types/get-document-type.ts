@@ -19,7 +19,10 @@ export async function getDocumentType(
   return documentType;
 }
 
-/** Loads the environment's types with one query, for serializing a list of documents. */
+/**
+ * Loads the environment's types with one query, for serializing a list of documents.
+ * Call it before the list's query, so that the rows are not held in memory while this one waits for a connection.
+ */
 export async function loadDocumentTypeLookup(environmentId: string): Promise<(key: string) => DocumentType> {
   const documentTypes = await DocumentType.findAll({ where: { environmentId } });
   return (key) => {

@@ -54,6 +54,19 @@ describe('GET /documents', () => {
     expect(getIds(await readAllPages(organisation.member, {}))).toEqual(getIds(documents));
   });
 
+  it('merges more folders than a page has rows', async () => {
+    const organisation = await createOrganisation();
+    for (const titles of ['hi', 'g', 'abf', 'e', 'cd']) {
+      const { id: folderId } = await createFolder(organisation.environment, { allowedRoles: ['member'] });
+      const attributeSets = [...titles].map((title) => ({ title, folderId }));
+      await createDocuments(organisation, attributeSets);
+    }
+
+    const items = await readAllPages(organisation.member, { sort: 'title' });
+
+    expect(items.map(({ title }) => title).join('')).toBe('abcdefghi');
+  });
+
   it('sorts documents without a due time last', async () => {
     const organisation = await createOrganisation();
     const dueTimes = ['2025-01-01T00:00:00.000Z', '2026-01-01T00:00:00.000Z', null, null, null];

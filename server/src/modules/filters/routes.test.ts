@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createClient, postTaskAction } from '../../../test/client.ts';
 import { createContract, createOrganisation, createUser } from '../../../test/factories.ts';
-import { MAX_SAVED_FILTER_COUNT } from '../../contract/limits.ts';
+import { MAX_SAVED_FILTER_COUNT, MAX_SEARCH_QUERY_LENGTH } from '../../contract/limits.ts';
 import { SavedFilter } from '../../models/saved-filter.ts';
 import { Task } from '../../models/task.ts';
 
@@ -26,6 +26,22 @@ describe('saved filters', () => {
     await createContract(organisation, { metadata: { contractNumber: 'К-1180' } });
 
     expect(await fetchFilters()).toMatchObject([{ name: 'My filter', documentCount: 1, nextDueAt: null }]);
+  });
+
+  it('gives each filter its own count', async () => {
+    await createContract(organisation);
+    await postFilter({ statuses: ['in_process'] }, 'B');
+    await postFilter({ overdueOnly: true }, 'A');
+
+    expect((await fetchFilters()).map(({ documentCount }) => documentCount)).toEqual([0, 1]);
+  });
+
+  it('counts the maximum number of filters with the longest query', async () => {
+    const criteria = { query: 'a1'.repeat(MAX_SEARCH_QUERY_LENGTH / 2), overdueOnly: true };
+    const row = { ownerId: organisation.member.id, name: 'Long', criteria };
+    await SavedFilter.bulkCreate(Array.from({ length: MAX_SAVED_FILTER_COUNT }, () => row));
+
+    expect(await fetchFilters()).toHaveLength(MAX_SAVED_FILTER_COUNT);
   });
 
   it('keeps the criteria of a renamed filter', async () => {

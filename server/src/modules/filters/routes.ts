@@ -6,7 +6,7 @@ import { SavedFilter } from '../../models/saved-filter.ts';
 import { createFilter } from './create-filter.ts';
 import { lockOwnFilter } from './lock-own-filter.ts';
 import { filterInputSchema, savedFilterSchema } from './schemas.ts';
-import { serializeFilter } from './serialize-filter.ts';
+import { serializeFilter, serializeFilters } from './serialize-filter.ts';
 
 export const filterRoutes = [
   defineRoute({
@@ -17,12 +17,8 @@ export const filterRoutes = [
     access: 'user',
     response: createPageSchema(savedFilterSchema),
     async handle({ user }) {
-      const items = [];
-      // Counting in sequence leaves the other database connections to other requests.
-      for (const filter of await SavedFilter.findAll({ where: { ownerId: user.id }, order: ['name', 'id'] })) {
-        items.push(await serializeFilter(user, filter));
-      }
-      return { items, nextCursor: null };
+      const filters = await SavedFilter.findAll({ where: { ownerId: user.id }, order: ['name', 'id'] });
+      return { items: await serializeFilters(user, filters), nextCursor: null };
     },
   }),
 

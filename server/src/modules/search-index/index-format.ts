@@ -1,7 +1,6 @@
 // The stored format of the search index. A change to it, or to the tokenizer, needs `rebuildSearchIndex`.
-import { formatInTimeZone } from 'date-fns-tz';
-
 import type { Document } from '../../models/document.ts';
+import { getCalendarDate } from '../../text-processing/calendar-dates.ts';
 import { findValues } from '../../text-processing/find-values.ts';
 import { tokenizeText } from '../../text-processing/tokenize-text.ts';
 
@@ -91,7 +90,7 @@ export function analyzeFields(document: IndexedFields, timeZone: string) {
     ...analyses.flatMap((analysis) => analysis.words).flatMap(buildPrefixKeys),
     ...analyses.flatMap((analysis) => buildPrefixPairKeys(analysis.words)),
     ...buildIdentifierKeys(document),
-    buildFieldKey(formatInTimeZone(document.createdAt, timeZone, 'yyyy-MM-dd')),
+    buildFieldKey(getCalendarDate(document.createdAt, timeZone)),
   ];
   return {
     fieldKeys: [...new Set(keys)],

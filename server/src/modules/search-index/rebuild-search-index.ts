@@ -1,3 +1,4 @@
+import pMap from 'p-map';
 import { Op, type Transaction } from 'sequelize';
 
 import { executeScript, runTransaction } from '../../database/connection.ts';
@@ -7,6 +8,9 @@ import { reindexDocumentFiles } from './index-file-pages.ts';
 
 type ProgressListener = (progress: { indexedCount: number; totalCount: number }) => void;
 
+const BATCH_SIZE = 500;
+const CONCURRENCY = 4;
+
 /** Sequence numbers order the results, so missing entries are numbered by creation time. */
 const INSERT_MISSING_ENTRIES = `
   INSERT INTO search_entries (document_id, folder_id, type, status, department_ids, created_at)
@@ -15,15 +19,16 @@ const INSERT_MISSING_ENTRIES = `
   ORDER BY created_at FOR SHARE
   ON CONFLICT DO NOTHING`;
 
-/** Reindexes the document that follows `previousId` and returns its id. */
-async function reindexNextDocument(previousId: string | undefined, transaction: Transaction) {
+async function findNextDocumentIds(previousId: string | undefined): Promise<string[]> {
   const where = previousId ? { id: { [Op.gt]: previousId } } : {};
-  const document = await Document.findOne({ where, order: ['id'], lock: true, transaction });
-  if (document) {
-    await indexDocument(document, transaction);
-    await reindexDocumentFiles(document.id, transaction);
-  }
-  return document?.id;
+  const documents = await Document.findAll({ attributes: ['id'], where, order: ['id'], limit: BATCH_SIZE });
+  return documents.map(({ id }) => id);
+}
+
+async function reindexDocument(documentId: string, transaction: Transaction): Promise<void> {
+  const document = await Document.findByPk(documentId, { lock: true, rejectOnEmpty: true, transaction });
+  await indexDocument(document, transaction);
+  await reindexDocumentFiles(documentId, transaction);
 }
 
 /**
@@ -35,11 +40,16 @@ export async function rebuildSearchIndex(onProgress?: ProgressListener): Promise
   const initialCount = await Document.count();
 
   let indexedCount = 0;
-  let documentId = await runTransaction((transaction) => reindexNextDocument(undefined, transaction));
-  while (documentId) {
+  async function reindexWithProgress(documentId: string): Promise<void> {
+    await runTransaction((transaction) => reindexDocument(documentId, transaction));
     indexedCount++;
     onProgress?.({ indexedCount, totalCount: Math.max(initialCount, indexedCount) });
-    documentId = await runTransaction((transaction) => reindexNextDocument(documentId, transaction));
   }
+
+  let documentIds: string[] = [];
+  do {
+    documentIds = await findNextDocumentIds(documentIds.at(-1));
+    await pMap(documentIds, reindexWithProgress, { concurrency: CONCURRENCY });
+  } while (documentIds.length === BATCH_SIZE);
   return indexedCount;
 }

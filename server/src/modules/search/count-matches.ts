@@ -1,45 +1,49 @@
-import type { Transaction } from 'sequelize';
-
+import { findReadableFolderIds } from '../../access/folder-access.ts';
 import { queryRows } from '../../database/connection.ts';
 import type { User } from '../../models/user.ts';
+import type { EntryCondition } from './clause-conditions.ts';
 import { buildEntryQuery, runSearchTransaction } from './entry-query.ts';
 import type { SearchCriteria } from './schemas.ts';
 import { buildFilterConditions, buildQueryConditions, prepareSearch, type Search } from './search-conditions.ts';
 import { SqlParameters } from './sql-parameters.ts';
 
-function buildConditions(search: Search, parameters: SqlParameters) {
-  return [...buildFilterConditions(search, parameters), ...buildQueryConditions(search, 'document', parameters)];
+export interface MatchCount {
+  documentCount: number;
+  /** The time at which `documentCount` next increases without a write. */
+  nextDueAt: Date | null;
 }
 
-async function countDocuments(search: Search, transaction: Transaction): Promise<number> {
-  const parameters = new SqlParameters();
-  const sql = `SELECT count(*)::integer FROM (${buildEntryQuery(buildConditions(search, parameters))}) AS matches`;
-  const [row] = await queryRows<{ count: number }>(sql, parameters.values, transaction);
-  return row?.count ?? 0;
-}
-
-/** Returns the next due time among the documents that match all criteria except `overdueOnly`. */
-async function findNextDueTime(search: Search, transaction: Transaction): Promise<Date | null> {
-  const parameters = new SqlParameters();
+/** Selects the next due time among the documents that match all criteria except `overdueOnly`. */
+function buildNextDueQuery(search: Search, queryConditions: EntryCondition[], parameters: SqlParameters): string {
   const upcomingTasks = `FROM tasks WHERE state = 'open' AND due_at >= ${parameters.bindValue(search.currentTime)}`;
   const entryQuery = buildEntryQuery([
-    ...buildConditions({ ...search, criteria: { ...search.criteria, overdueOnly: false } }, parameters),
+    ...buildFilterConditions({ ...search, criteria: { ...search.criteria, overdueOnly: false } }, parameters),
+    ...queryConditions,
     { sql: `document_id = ANY(ARRAY(SELECT document_id ${upcomingTasks}))`, isIndexed: true },
   ]);
-  const [row] = await queryRows<{ due_at: Date | null }>(
-    `WITH matches AS MATERIALIZED (${entryQuery})
-     SELECT min(due_at) AS due_at ${upcomingTasks} AND document_id IN (SELECT document_id FROM matches)`,
-    parameters.values,
-    transaction,
-  );
-  return row?.due_at ?? null;
+  return `WITH matches AS MATERIALIZED (${entryQuery})
+    SELECT min(due_at) ${upcomingTasks} AND document_id IN (SELECT document_id FROM matches)`;
 }
 
-/** Returns the exact number of results, and the time at which that number next increases without a write. */
-export async function countMatches(user: User, criteria: SearchCriteria) {
-  const search = await prepareSearch(user, criteria);
-  return runSearchTransaction(async (transaction) => ({
-    documentCount: await countDocuments(search, transaction),
-    nextDueAt: criteria.overdueOnly ? await findNextDueTime(search, transaction) : null,
-  }));
+function buildCountColumns(search: Search, parameters: SqlParameters): string {
+  const queryConditions = buildQueryConditions(search, 'document', parameters);
+  const entryQuery = buildEntryQuery([...buildFilterConditions(search, parameters), ...queryConditions]);
+  const nextDueQuery = search.criteria.overdueOnly ? buildNextDueQuery(search, queryConditions, parameters) : 'NULL';
+  return `(SELECT count(*)::integer FROM (${entryQuery}) AS matches) AS "documentCount",
+    (${nextDueQuery})::timestamptz AS "nextDueAt"`;
+}
+
+/** Returns the exact number of results for each entry of `criteriaList`, in its order. */
+export async function countMatches(user: User, criteriaList: SearchCriteria[]): Promise<MatchCount[]> {
+  if (criteriaList.length === 0) {
+    return [];
+  }
+  const folderIds = await findReadableFolderIds(user);
+  const parameters = new SqlParameters();
+  const queries = criteriaList.map((criteria, index) => {
+    const columns = buildCountColumns(prepareSearch(user, criteria, folderIds), parameters);
+    return `SELECT ${index} AS criteria_index, ${columns}`;
+  });
+  const sql = `${queries.join(' UNION ALL ')} ORDER BY criteria_index`;
+  return runSearchTransaction((transaction) => queryRows<MatchCount>(sql, parameters.values, transaction));
 }

@@ -7,6 +7,7 @@ export type ClauseOccurrence = TextRange & { clause: QueryClause };
 
 /** One element per token. `words` is empty where prefixes do not match. */
 interface TokenForms {
+  ranges: TextRange[];
   terms: string[];
   words: string[];
 }
@@ -21,13 +22,12 @@ function matchesClause({ terms, words }: TokenForms, firstIndex: number, clause:
 
 /** Returns the ranges of `text` that match a clause, ordered by start. */
 function findOccurrences(text: string, forms: TokenForms, clauses: QueryClause[]): ClauseOccurrence[] {
-  const tokenRanges = findTokenRanges(text);
   const values = clauses.some((clause) => clause.valueTerm) ? findValues(text) : [];
   const occurrences: ClauseOccurrence[] = [];
 
   for (const clause of clauses) {
-    tokenRanges.forEach(({ start }, index) => {
-      const lastRange = tokenRanges[index + clause.terms.length - 1];
+    forms.ranges.forEach(({ start }, index) => {
+      const lastRange = forms.ranges[index + clause.terms.length - 1];
       if (lastRange && matchesClause(forms, index, clause)) {
         occurrences.push({ start, end: lastRange.end, clause });
       }
@@ -41,13 +41,14 @@ function findOccurrences(text: string, forms: TokenForms, clauses: QueryClause[]
 
 export function findFieldOccurrences(text: string, clauses: QueryClause[]): ClauseOccurrence[] {
   const tokens = tokenizeText(text);
-  const forms = { terms: tokens.map((token) => token.term), words: tokens.map((token) => token.word) };
+  const forms = { ranges: tokens, terms: tokens.map((token) => token.term), words: tokens.map((token) => token.word) };
   return findOccurrences(text, forms, clauses);
 }
 
 /** Uses the stored terms, because stemming the pages again would take most of a search's time. */
 export function findPageOccurrences({ text, termSequence }: MatchingPage, clauses: QueryClause[]): ClauseOccurrence[] {
-  return findOccurrences(text, { terms: termSequence.trim().split(' '), words: [] }, clauses);
+  const forms = { ranges: findTokenRanges(text), terms: termSequence.trim().split(' '), words: [] };
+  return findOccurrences(text, forms, clauses);
 }
 
 export function countClauses(occurrences: ClauseOccurrence[]): number {

@@ -1,15 +1,13 @@
 import { z } from 'zod';
 
 import { MAX_SEARCH_QUERY_LENGTH } from '../../contract/limits.ts';
-import { parseDate } from '../../contract/value-parsers.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
-import { textSchema } from '../../http/schemas.ts';
+import { calendarDateSchema, textSchema } from '../../http/schemas.ts';
 import { documentSchema, documentStatusSchema } from '../documents/schemas.ts';
 
 const MAX_LIST_LENGTH = 200;
 
 const searchTextSchema = textSchema.max(MAX_SEARCH_QUERY_LENGTH);
-const calendarDateSchema = z.iso.date().refine((date) => 'value' in parseDate(date), 'must be a calendar date');
 const typesSchema = z.array(textSchema.max(100)).max(MAX_LIST_LENGTH);
 const statusesSchema = z.array(documentStatusSchema).max(MAX_LIST_LENGTH);
 const departmentIdsSchema = z.array(z.uuid()).max(MAX_LIST_LENGTH);

@@ -1,7 +1,5 @@
-import { fromZonedTime } from 'date-fns-tz';
-
-import { findReadableFolderIds } from '../../access/folder-access.ts';
 import type { User } from '../../models/user.ts';
+import { getDayEnd, getDayStart } from '../../text-processing/calendar-dates.ts';
 import { buildIdentifierKey } from '../search-index/index-format.ts';
 import { buildClauseConditions, buildKeyCondition, type EntryCondition } from './clause-conditions.ts';
 import { parseQuery } from './parse-query.ts';
@@ -15,13 +13,13 @@ export type RankGroup = (typeof RANK_GROUPS)[number];
 /** The index merges one list per folder. With more folders than this, checking each match is faster. */
 const MAX_INDEXED_FOLDER_COUNT = 256;
 
-export type Search = Awaited<ReturnType<typeof prepareSearch>>;
+export type Search = ReturnType<typeof prepareSearch>;
 
-export async function prepareSearch(user: User, criteria: SearchCriteria) {
+export function prepareSearch(user: User, criteria: SearchCriteria, readableFolderIds: string[]) {
   return {
     criteria,
     clauses: parseQuery(criteria.query ?? ''),
-    folderIds: await findReadableFolderIds(user),
+    folderIds: readableFolderIds,
     timeZone: user.environment.timeZone,
     currentTime: new Date(),
   };
@@ -37,7 +35,8 @@ export function buildFilterConditions(search: Search, parameters: SqlParameters)
   if (search.folderIds.length <= MAX_INDEXED_FOLDER_COUNT) {
     addIndexedCondition(`ARRAY[folder_id] && ${parameters.bindValue(search.folderIds)}::uuid[]`);
   } else {
-    addRowCondition(`folder_id = ANY(${parameters.bindValue(search.folderIds)}::uuid[])`);
+    // Without coalesce, the planner estimates the selectivity of each folder, which takes longer than the statement.
+    addRowCondition(`coalesce(folder_id = ANY(${parameters.bindValue(search.folderIds)}::uuid[]), false)`);
   }
   if (types?.length) {
     addIndexedCondition(`ARRAY[type] && ${parameters.bindValue(types)}::text[]`);
@@ -49,10 +48,10 @@ export function buildFilterConditions(search: Search, parameters: SqlParameters)
     addIndexedCondition(`department_ids && ${parameters.bindValue(departmentIds)}::uuid[]`);
   }
   if (from) {
-    addRowCondition(`created_at >= ${parameters.bindValue(fromZonedTime(`${from}T00:00:00`, search.timeZone))}`);
+    addRowCondition(`created_at >= ${parameters.bindValue(getDayStart(from, search.timeZone))}`);
   }
   if (to) {
-    addRowCondition(`created_at <= ${parameters.bindValue(fromZonedTime(`${to}T23:59:59.999`, search.timeZone))}`);
+    addRowCondition(`created_at <= ${parameters.bindValue(getDayEnd(to, search.timeZone))}`);
   }
   if (contractNumber) {
     conditions.push(buildKeyCondition([buildIdentifierKey('contract', contractNumber)], parameters));

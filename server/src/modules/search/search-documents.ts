@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { findReadableFolderIds } from '../../access/folder-access.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { Document } from '../../models/document.ts';
 import type { User } from '../../models/user.ts';
@@ -14,6 +15,9 @@ import { serializeSearchResult } from './serialize-search-result.ts';
 const positionSchema = z.object({ group: z.enum(RANK_GROUPS), sequenceNumber: z.int32().positive() });
 
 async function loadResults(user: User, { clauses, folderIds }: Search, matches: Match[]): Promise<SearchResult[]> {
+  if (matches.length === 0) {
+    return [];
+  }
   const textMatchIds = matches.filter((match) => match.group === 'document').map((match) => match.documentId);
   const [documents, pages, getType] = await Promise.all([
     Document.findAll({ where: { id: matches.map((match) => match.documentId) }, raw: true }),
@@ -34,7 +38,7 @@ export async function searchDocuments(
   { cursor, limit, ...criteria }: SearchCriteria & PageQuery,
 ): Promise<Page<SearchResult>> {
   const after = cursor ? decodeCursor(cursor, positionSchema) : undefined;
-  const search = await prepareSearch(user, criteria);
+  const search = prepareSearch(user, criteria, await findReadableFolderIds(user));
   const matches = await runSearchTransaction((transaction) =>
     findMatches(search, { after, limit: limit + 1 }, transaction),
   );

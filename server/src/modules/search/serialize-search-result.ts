@@ -5,7 +5,7 @@ import type { Document } from '../../models/document.ts';
 import { serializeDocument } from '../documents/serialize-document.ts';
 import { buildExcerpt, mergeRanges } from './build-excerpt.ts';
 import type { MatchingPage } from './find-best-pages.ts';
-import { countClauses, findFieldOccurrences, findPageOccurrences } from './find-occurrences.ts';
+import { countClauses, findFieldOccurrences, findPageOccurrences, type ClauseOccurrence } from './find-occurrences.ts';
 import type { QueryClause } from './parse-query.ts';
 import type { SearchResult } from './schemas.ts';
 
@@ -27,25 +27,36 @@ function buildPageSnippet(page: MatchingPage, clauses: QueryClause[]): Snippet {
 }
 
 /** Quotes the field that matches the most clauses. The title is preferred, and is quoted whole. */
-function buildFieldSnippet({ document, documentType }: MatchedDocument, clauses: QueryClause[]): Snippet {
-  const fields = [
-    { text: document.title, label: undefined },
-    { text: document.displayId, label: undefined },
+function buildFieldSnippet(
+  { document, documentType }: MatchedDocument,
+  clauses: QueryClause[],
+  titleOccurrences: ClauseOccurrence[],
+): Snippet {
+  const otherFields: { text: string; label?: string }[] = [
+    { text: document.displayId },
     ...documentType.fields.map(({ key, label }) => ({ text: String(document.metadata[key] ?? ''), label })),
   ];
-  const { text, label, occurrences } = fields
-    .map((field) => ({ ...field, occurrences: findFieldOccurrences(field.text, clauses) }))
-    .reduce((best, field) => (countClauses(field.occurrences) > countClauses(best.occurrences) ? field : best));
+  let snippet: Snippet = { text: document.title, highlights: mergeRanges(titleOccurrences) };
+  let bestClauseCount = countClauses(titleOccurrences);
 
-  return label === undefined
-    ? { text, highlights: mergeRanges(occurrences) }
-    : { ...buildExcerpt(text, occurrences), fieldLabel: label };
+  for (const { text, label } of otherFields) {
+    if (bestClauseCount === clauses.length) {
+      break;
+    }
+    const occurrences = findFieldOccurrences(text, clauses);
+    if (countClauses(occurrences) > bestClauseCount) {
+      bestClauseCount = countClauses(occurrences);
+      snippet = { ...buildExcerpt(text, occurrences), fieldLabel: label };
+    }
+  }
+  return snippet;
 }
 
 export function serializeSearchResult(match: MatchedDocument, clauses: QueryClause[]): SearchResult {
+  const titleOccurrences = findFieldOccurrences(match.document.title, clauses);
   return {
     ...serializeDocument(match.document, match.documentType),
-    titleHighlights: mergeRanges(findFieldOccurrences(match.document.title, clauses)),
-    snippet: match.page ? buildPageSnippet(match.page, clauses) : buildFieldSnippet(match, clauses),
+    titleHighlights: mergeRanges(titleOccurrences),
+    snippet: match.page ? buildPageSnippet(match.page, clauses) : buildFieldSnippet(match, clauses, titleOccurrences),
   };
 }

@@ -21,7 +21,7 @@ export async function forwardTask(
     throw new ApiError('forward_stage_invalid', `stageId must be in nextStageIds, received ${targetStageId}`);
   }
   const stage = await Stage.findByPk(targetStageId, { rejectOnEmpty: true, transaction });
-  const holders = await findEligibleRoleHolders(document, stage, transaction);
+  const holders = await findEligibleRoleHolders([document], stage, transaction);
   if (!holders.some(({ id }) => id === targetUserId)) {
     throw new ApiError('assignee_not_eligible', `assigneeId ${targetUserId} is not eligible for stage ${stage.id}`);
   }

@@ -6,6 +6,7 @@ import type { User } from '../../../models/user.ts';
 import { metadataInputSchema } from '../../document-types/schemas.ts';
 import { validateMetadata } from '../../document-types/validate-metadata.ts';
 import { matchesCondition } from '../../folders/folder-rules.ts';
+import { assertReferencesExist } from '../input-checks.ts';
 import { getRecord } from '../versioned-records.ts';
 import { assertConditionsValid } from './save-folder-rules.ts';
 import { rulesSchema } from './schemas.ts';
@@ -30,7 +31,9 @@ export async function testFolderRules(
 ): Promise<z.infer<typeof ruleTestResultSchema>> {
   const documentType = await getRecord(DocumentType, administrator, documentTypeId);
   const fields = documentType.fields.map((field) => ({ ...field, required: false }));
+  const folderIds = input.rules.map(({ targetFolderId }) => targetFolderId);
   assertConditionsValid(input.rules, fields);
+  await assertReferencesExist(documentType.environmentId, { folderIds });
   const metadata = validateMetadata(fields, input.metadata);
 
   function evaluateCondition(condition: RuleCondition): z.infer<typeof conditionOutcomeSchema> {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { canReadFolder, canWriteFolder } from '../../../access/folder-access.ts';
 import { Folder } from '../../../models/folder.ts';
 import { User } from '../../../models/user.ts';
+import { assertReferencesExist } from '../input-checks.ts';
 import { getRecord } from '../versioned-records.ts';
 import { folderAccessSchema } from './schemas.ts';
 
@@ -29,6 +30,8 @@ export async function previewFolderAccess(
   { folderId, ...proposedAccess }: z.infer<typeof accessPreviewInputSchema>,
 ): Promise<z.infer<typeof accessChangeSchema>[]> {
   const { environmentId } = administrator;
+  const departmentIds = [...proposedAccess.allowedDepartments, ...proposedAccess.writeDepartments];
+  await assertReferencesExist(environmentId, { departmentIds });
   const currentFolder = folderId ? await getRecord(Folder, administrator, folderId) : undefined;
   const users = await User.findAll({ where: { environmentId, active: true }, order: ['displayName', 'id'], raw: true });
 

@@ -13,11 +13,9 @@ import { createSession, type UserSession } from '../sessions.ts';
 
 const EXCHANGE_CODE_LIFETIME_MINUTES = 2;
 
-/** Also deletes the codes that expired unused. */
 export async function createExchangeCode(user: User, codeChallenge: string): Promise<string> {
   const exchangeCode = generateToken();
   const expiresAt = addMinutes(new Date(), EXCHANGE_CODE_LIFETIME_MINUTES);
-  await ExchangeCode.destroy({ where: { expiresAt: { [Op.lte]: new Date() } } });
   await ExchangeCode.create({ codeHash: hashToken(exchangeCode), userId: user.id, codeChallenge, expiresAt });
   return exchangeCode;
 }
