@@ -1,5 +1,6 @@
 import { createBrowserRouter, Navigate } from 'react-router';
 
+import { Spinner } from './components/spinner';
 import { ConsoleLayout } from './layout/console-layout';
 import { RouteError } from './layout/route-error';
 import { SessionGate } from './layout/session-gate';
@@ -12,6 +13,7 @@ import { FoldersPage } from './pages/folders/folders-page';
 import { OverviewPage } from './pages/overview/overview-page';
 import { RolesPage } from './pages/roles/roles-page';
 import { SettingsPage } from './pages/settings/settings-page';
+import { completeSso } from './pages/sign-in/complete-sso';
 import { SignInPage } from './pages/sign-in/sign-in-page';
 import { UserImportPage } from './pages/user-import/user-import-page';
 import { UsersPage } from './pages/users/users-page';
@@ -35,6 +37,7 @@ const pageRoutes = [
 
 export const router = createBrowserRouter(
   [
+    { path: 'sso', loader: completeSso, Component: Spinner, HydrateFallback: Spinner },
     {
       element: (
         <SessionGate signInPage={<SignInPage />}>

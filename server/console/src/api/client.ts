@@ -1,12 +1,11 @@
 import { notifications } from '@mantine/notifications';
 import createClient from 'openapi-fetch';
 
+import { hasUnsavedInput } from '@/forms/unsaved-input';
 import { errorText } from '@/i18n/error-text';
 
 import type { ErrorCode, ErrorResponse, paths } from './schema';
-import { getAccessToken, setAccessToken } from './session';
-
-const SESSION_ERROR_CODES: ErrorCode[] = ['unauthenticated', 'account_disabled', 'administrator_required'];
+import { getSession, markSessionRefused, setSession } from './session';
 
 export class RequestError extends Error {
   constructor(
@@ -21,16 +20,27 @@ export const api = createClient<paths>();
 
 api.use({
   onRequest({ request }) {
-    const accessToken = getAccessToken();
-    if (accessToken) {
-      request.headers.set('Authorization', `Bearer ${accessToken}`);
+    const session = getSession();
+    if (session) {
+      request.headers.set('Authorization', `Bearer ${session.accessToken}`);
     }
   },
 });
 
-/** Returns the response body or throws `RequestError`. A refused session signs the administrator out. */
+/** An edited form outlives an ended session: its `ErrorNotice` offers a sign-in in another tab. */
+function handleSessionError(code: ErrorCode): void {
+  if (code === 'account_disabled' || code === 'administrator_required') {
+    setSession(null);
+    notifications.show({ message: errorText[code], color: 'red' });
+  } else if (code === 'unauthenticated' && !hasUnsavedInput()) {
+    markSessionRefused();
+    notifications.show({ message: errorText.unauthenticated, color: 'red' });
+  }
+}
+
+/** Returns the response body or throws `RequestError`. */
 export async function getData<Data>(request: Promise<{ data?: Data; error?: ErrorResponse; response: Response }>) {
-  const accessToken = getAccessToken();
+  const accessToken = getSession()?.accessToken;
   const { data, error, response } = await request.catch(() => Promise.reject(new RequestError('network_error')));
   if (response.ok) {
     return data as Data;
@@ -38,9 +48,8 @@ export async function getData<Data>(request: Promise<{ data?: Data; error?: Erro
 
   // The error page of a reverse proxy has no code.
   const code = error?.code ?? 'internal_error';
-  if (SESSION_ERROR_CODES.includes(code) && accessToken && accessToken === getAccessToken()) {
-    setAccessToken(null);
-    notifications.show({ message: errorText.unauthenticated, color: 'red' });
+  if (accessToken && accessToken === getSession()?.accessToken) {
+    handleSessionError(code);
   }
   throw new RequestError(code, error?.details);
 }

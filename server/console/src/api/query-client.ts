@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
-import { subscribeToSession } from './session';
+import { subscribeToUserId } from './session';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -9,4 +9,4 @@ export const queryClient = new QueryClient({
   },
 });
 
-subscribeToSession(() => queryClient.clear());
+subscribeToUserId(() => queryClient.clear());

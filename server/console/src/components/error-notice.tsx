@@ -1,4 +1,4 @@
-import { Alert, Button, List } from '@mantine/core';
+import { Alert, Anchor, Button, List } from '@mantine/core';
 
 import { RequestError } from '@/api/client';
 import { commonText, pageTitles } from '@/i18n/common-text';
@@ -15,6 +15,11 @@ const usageLabels = {
   ...selectText({ en: { documents: 'Documents' }, uk: { documents: 'Документи' } }),
 };
 
+const text = selectText({
+  en: { openSignIn: 'Open sign-in in a new tab' },
+  uk: { openSignIn: 'Увійти в новій вкладці' },
+});
+
 export function formatError(error: unknown): string {
   return (error instanceof RequestError && messagesByCode[error.code]) || errorText.internal_error;
 }
@@ -23,7 +28,7 @@ export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?(): vo
   if (!error) {
     return null;
   }
-  const details = error instanceof RequestError ? error.details : undefined;
+  const { code, details } = error instanceof RequestError ? error : new RequestError('internal_error');
   const usages = Object.entries(usageLabels).filter(([kind]) => details?.subject && details[kind]);
 
   return (
@@ -37,6 +42,11 @@ export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?(): vo
             </List.Item>
           ))}
         </List>
+      )}
+      {code === 'unauthenticated' && (
+        <Anchor display="block" href={import.meta.env.BASE_URL} target="_blank" size="sm" fw={600} mt={4}>
+          {text.openSignIn}
+        </Anchor>
       )}
       {onRetry && (
         <Button display="block" variant="default" size="xs" mt="xs" onClick={() => onRetry()}>

@@ -1,9 +1,7 @@
-import { Button } from '@mantine/core';
 import { useState, type ComponentProps } from 'react';
 
-import { commonText } from '@/i18n/common-text';
-
 import { DataTable } from './data-table';
+import { LoadMoreButton } from './load-more-button';
 
 const ROW_COUNT_STEP = 100;
 
@@ -13,11 +11,7 @@ export function LongTable<Row>({ rows, ...tableProps }: ComponentProps<typeof Da
   return (
     <>
       <DataTable {...tableProps} rows={rows.slice(0, rowCount)} />
-      {rows.length > rowCount && (
-        <Button variant="default" mx="auto" onClick={() => setRowCount(rowCount + ROW_COUNT_STEP)}>
-          {commonText.loadMore}
-        </Button>
-      )}
+      {rows.length > rowCount && <LoadMoreButton onClick={() => setRowCount(rowCount + ROW_COUNT_STEP)} />}
     </>
   );
 }

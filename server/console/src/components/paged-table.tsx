@@ -1,11 +1,9 @@
-import { Button } from '@mantine/core';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { commonText } from '@/i18n/common-text';
-
 import { DataTable, type Column } from './data-table';
 import { ErrorNotice } from './error-notice';
+import { LoadMoreButton } from './load-more-button';
 import { Spinner } from './spinner';
 
 interface Props<Row> {
@@ -23,11 +21,7 @@ export function PagedTable<Row>({ query, emptyState, ...tableProps }: Props<Row>
     <>
       <ErrorNotice error={query.error} onRetry={query.refetch} />
       {query.data && (query.data.length > 0 ? <DataTable {...tableProps} rows={query.data} /> : emptyState)}
-      {query.hasNextPage && (
-        <Button variant="default" mx="auto" loading={query.isFetchingNextPage} onClick={() => query.fetchNextPage()}>
-          {commonText.loadMore}
-        </Button>
-      )}
+      {query.hasNextPage && <LoadMoreButton loading={query.isFetchingNextPage} onClick={() => query.fetchNextPage()} />}
     </>
   );
 }

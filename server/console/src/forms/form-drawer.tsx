@@ -43,7 +43,7 @@ export function FormDrawer<Values>({ title, form, size = 'md', onSave, onClose, 
           </Button>
         </FormFooter>
       </form>
-      {form.isDirty() && <NavigationGuard />}
+      {form.isDirty() && <NavigationGuard onDiscard={onClose} />}
       {isDiscardOpen && <DiscardDialog onDiscard={onClose} onClose={discardDialog.close} />}
     </Drawer>
   );

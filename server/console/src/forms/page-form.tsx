@@ -52,7 +52,7 @@ export function PageForm<Values extends { version: number }>({
           </Button>
         )}
       </FormFooter>
-      {form.isDirty() && <NavigationGuard />}
+      {form.isDirty() && <NavigationGuard onDiscard={onReset} />}
       {isDiscardOpen && <DiscardDialog onDiscard={onReset} onClose={discardDialog.close} />}
     </form>
   );

@@ -44,8 +44,10 @@ export function AuditPage() {
     { header: text.time, isSingleLine: true, render: ({ at }) => formatDateTime(at, timeZone, 'medium') },
     {
       header: commonText.user,
-      render: ({ actorName, actorEmail }) => (
-        <CaptionedText caption={actorEmail}>{actorName ?? text.commandLine}</CaptionedText>
+      render: ({ actorName, actorEmail, category }) => (
+        <CaptionedText caption={actorEmail}>
+          {actorName ?? (category === 'sign_in' ? '—' : text.commandLine)}
+        </CaptionedText>
       ),
     },
     {

@@ -1,3 +1,4 @@
+import { MAX_OPTION_COUNT } from '@contract/admin-input';
 import { useForm, type FormErrors } from '@mantine/form';
 import { randomId } from '@mantine/hooks';
 
@@ -22,6 +23,10 @@ export function buildEmptyField(): FieldValues {
   return { listKey: randomId(), key: '', label: '', dataType: 'text', options: [], ...flags };
 }
 
+function validateOptions(options: string[]): string | null {
+  return options.length > MAX_OPTION_COUNT ? text.tooManyOptions : validateRequired(options);
+}
+
 function validateDocumentType({ name, key, defaultFolderId, fields }: DocumentTypeValues): FormErrors {
   const errors: FormErrors = {
     name: validateName(name),
@@ -32,7 +37,7 @@ function validateDocumentType({ name, key, defaultFolderId, fields }: DocumentTy
     const isDuplicate = fields.slice(0, index).some((other) => other.key.toLowerCase() === field.key.toLowerCase());
     errors[`fields.${index}.label`] = validateName(field.label);
     errors[`fields.${index}.key`] = validateKey(field.key) ?? (isDuplicate ? text.duplicateKey : null);
-    errors[`fields.${index}.options`] = field.dataType === 'enum' ? validateRequired(field.options) : null;
+    errors[`fields.${index}.options`] = field.dataType === 'enum' ? validateOptions(field.options) : null;
   }
   return errors;
 }

@@ -1,3 +1,5 @@
+import { MAX_OPTION_COUNT } from '@contract/admin-input';
+
 import { selectText } from '@/i18n/language';
 
 export const text = selectText({
@@ -19,6 +21,7 @@ export const text = selectText({
     dataTypes: { text: 'Text', number: 'Number', date: 'Date', enum: 'List' },
     options: 'Options',
     optionsDescription: 'Press Enter after each option.',
+    tooManyOptions: `A list can have up to ${MAX_OPTION_COUNT} options.`,
     required: 'Required',
     showInList: 'Show in lists',
     editableAfterApproval: 'Editable after approval',
@@ -35,14 +38,15 @@ export const text = selectText({
     fieldsDescription: 'Поле з ключем contractNumber є номером договору в пошуку.',
     addField: 'Додати поле',
     fieldTitle: (position) => `Поле ${position}`,
-    label: 'Підпис',
-    duplicateKey: 'Такий ключ уже має інше поле.',
+    label: 'Назва поля',
+    duplicateKey: 'Поле з таким ключем уже є.',
     dataType: 'Тип даних',
     dataTypes: { text: 'Текст', number: 'Число', date: 'Дата', enum: 'Список' },
     options: 'Варіанти',
     optionsDescription: 'Після кожного варіанта натискайте Enter.',
+    tooManyOptions: `Список може мати до ${MAX_OPTION_COUNT} варіантів.`,
     required: 'Обов’язкове',
     showInList: 'Показувати у списках',
-    editableAfterApproval: 'Змінюване після погодження',
+    editableAfterApproval: 'Можна змінювати після погодження',
   },
 });

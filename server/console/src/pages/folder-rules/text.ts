@@ -48,7 +48,7 @@ export const text = selectText({
     targetFolder: 'Зберегти в папці',
     otherwise: (folderPath) => `Якщо жодне правило не спрацює, документ потрапить у папку «${folderPath}».`,
     tester: 'Перевірка правил',
-    testerDescription: 'Введіть пробні значення, щоб перевірити показані тут правила, навіть не збережені.',
+    testerDescription: 'Введіть пробні значення, щоб перевірити показані тут правила, навіть незбережені.',
     incompleteRules: 'Заповніть усі правила, щоб їх перевірити.',
     matchResult: (position, folderPath) => `Правило ${position} збереже цей документ у папці «${folderPath}».`,
     defaultResult: (folderPath) => `Жодне правило не спрацювало, тож документ потрапить у папку «${folderPath}».`,

@@ -30,10 +30,9 @@ export function AccountForm({ onCodeSent }: { onCodeSent(account: Account): void
     mutationFn: (account: Account) => startSignIn(account, pathname),
     onSuccess(method, account) {
       localStorage.setItem(HOST_STORAGE_KEY, account.host);
+      sessionStorage.setItem(EMAIL_STORAGE_KEY, account.email);
       if (method === 'code') {
         onCodeSent(account);
-      } else {
-        sessionStorage.setItem(EMAIL_STORAGE_KEY, account.email);
       }
     },
   });

@@ -1,6 +1,6 @@
 import { api, getData, RequestError } from '@/api/client';
 import type { SignInProof } from '@/api/schema';
-import { setAccessToken } from '@/api/session';
+import { setSession } from '@/api/session';
 
 import { generateProofKey, saveSsoAttempt } from './sso-attempt';
 
@@ -28,5 +28,5 @@ export async function verifySignIn(body: SignInProof) {
     await getData(api.POST('/auth/sign-out', { headers: { Authorization: `Bearer ${accessToken}` } }));
     throw new RequestError('administrator_required');
   }
-  setAccessToken(accessToken);
+  setSession({ userId: user.id, accessToken });
 }

@@ -16,7 +16,7 @@ export const text = selectText({
   },
   uk: {
     title: 'Консоль Paraph',
-    description: 'Увійдіть з обліковим записом адміністратора.',
+    description: 'Увійдіть в обліковий запис адміністратора.',
     host: 'Адреса середовища',
     invalidHost: 'Введіть адресу, наприклад docs.example.com.',
     continue: 'Продовжити',
@@ -24,7 +24,7 @@ export const text = selectText({
     code: 'Код',
     signIn: 'Увійти',
     resend: 'Надіслати новий код',
-    resent: 'Новий код уже надсилається.',
+    resent: 'Ми надіслали новий код.',
     changeAccount: 'Вказати іншу пошту',
   },
 });

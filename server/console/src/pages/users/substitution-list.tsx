@@ -1,3 +1,4 @@
+import { MAX_SUBSTITUTION_COUNT } from '@contract/admin-input';
 import { Card, Group, TextInput } from '@mantine/core';
 import { randomId } from '@mantine/hooks';
 
@@ -45,7 +46,10 @@ export function SubstitutionList({ form, userId }: { form: UserForm; userId?: st
           </Group>
         </Card>
       ))}
-      <AddButton onClick={() => form.insertListItem('substitutions', { ...EMPTY_SUBSTITUTION, listKey: randomId() })}>
+      <AddButton
+        disabled={form.values.substitutions.length >= MAX_SUBSTITUTION_COUNT}
+        onClick={() => form.insertListItem('substitutions', { ...EMPTY_SUBSTITUTION, listKey: randomId() })}
+      >
         {text.addSubstitute}
       </AddButton>
     </Section>

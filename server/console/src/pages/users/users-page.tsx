@@ -7,8 +7,8 @@ import type { AdminUser } from '@/api/schema';
 import { AddButton } from '@/components/add-button';
 import { Icon } from '@/components/icon';
 import { Page } from '@/components/page';
-import { useDepartmentOptions, useRoleOptions } from '@/forms/options';
 import { INPUT_DEBOUNCE_MS } from '@/forms/input-debounce';
+import { useDepartmentOptions, useRoleOptions } from '@/forms/options';
 import { pageTitles } from '@/i18n/common-text';
 
 import { text } from './text';
