@@ -4,10 +4,9 @@ import { once } from 'node:events';
 import { WebSocket } from 'ws';
 
 import { SOCKET_PATH, type SocketEvent } from '../src/contract/socket-protocol.ts';
-import { runTransaction } from '../src/database/connection.ts';
 import type { User } from '../src/models/user.ts';
-import { createSession } from '../src/modules/auth/sessions.ts';
 import type { SerializedNotification } from '../src/modules/notifications/schemas.ts';
+import { signIn } from './sign-in.ts';
 
 export async function openSocket(serverUrl: string): Promise<WebSocket> {
   const socket = new WebSocket(serverUrl + SOCKET_PATH);
@@ -17,7 +16,7 @@ export async function openSocket(serverUrl: string): Promise<WebSocket> {
 
 /** Signs `user` in and connects as the app does. `events` collects everything that follows `connected`. */
 export async function connectSocket(serverUrl: string, user: User) {
-  const { accessToken } = await runTransaction((transaction) => createSession(user, transaction));
+  const { accessToken } = await signIn(user);
   const authorization = `Bearer ${accessToken}`;
   const deviceToken = randomUUID();
   await fetch(`${serverUrl}/devices`, {

@@ -1,15 +1,12 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 
-import { onTestFinished } from 'vitest';
+import { createTemporaryDirectory } from './temporary-directory.ts';
 
 /** Writes files by relative path into a temporary directory named `Archive`, and returns that directory. */
 export async function writeDirectoryTree(contentsByPath = {}) {
-  const parentDirectory = await mkdtemp(path.join(tmpdir(), 'paraph-test-'));
-  onTestFinished(() => rm(parentDirectory, { recursive: true }));
-  const directory = path.join(parentDirectory, 'Archive');
+  const directory = path.join(await createTemporaryDirectory(), 'Archive');
   await mkdir(directory);
 
   for (const [relativePath, content] of Object.entries(contentsByPath)) {

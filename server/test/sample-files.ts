@@ -1,24 +1,22 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
 import { strToU8, zipSync } from 'fflate';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
-import { onTestFinished } from 'vitest';
 
 import { createClient } from './client.ts';
 import { createOrganisation } from './factories.ts';
+import { createTemporaryDirectory } from './temporary-directory.ts';
 
 const FONT_PATH = createRequire(import.meta.url).resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf');
 
 export async function writeTemporaryFile(content) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'paraph-test-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  await writeFile(path.join(directory, 'file'), content);
-  return path.join(directory, 'file');
+  const filePath = path.join(await createTemporaryDirectory(), 'file');
+  await writeFile(filePath, content);
+  return filePath;
 }
 
 export function createZip(textByPartName) {

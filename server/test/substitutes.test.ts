@@ -6,6 +6,7 @@ import { Substitution } from '../src/models/substitution.ts';
 import { Task } from '../src/models/task.ts';
 import { enqueueTaskReconciliation, reconciliationJobs } from '../src/modules/tasks/reconciliation-jobs.ts';
 import { createClient, postTaskAction } from './client.ts';
+import { getLastEvent } from './document-requests.ts';
 import { createContract, createContractInProcess, createOrganisation, createUser } from './factories.ts';
 import { listNotificationEvents } from './notifications.ts';
 import { testServer } from './server.ts';
@@ -48,8 +49,8 @@ it('shows in the timeline on whose behalf a substitute acted', async () => {
 
   await postTaskAction(substitute, document, 'approve');
 
-  const { body } = await (await createClient(organisation.member)).get(`/documents/${document.id}`);
-  expect(body.movementEvents.at(-1)).toMatchObject({ actorName: 'deputy', onBehalfOf: { displayName: 'legal' } });
+  const event = await getLastEvent(organisation.member, document);
+  expect(event).toMatchObject({ actorName: 'deputy', onBehalfOf: { displayName: 'legal' } });
 });
 
 it.each(['legal', 'substitute'])('lists only the substitution that has not ended for %s', async (userName) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { runTransaction } from '../../src/database/connection.ts';
+import { signIn } from '../../dev/sign-in.ts';
 import { AiAction } from '../../src/models/ai-action.ts';
 import { Comment } from '../../src/models/comment.ts';
 import { Discussion } from '../../src/models/discussion.ts';
@@ -9,7 +9,6 @@ import { Notification } from '../../src/models/notification.ts';
 import { Role } from '../../src/models/role.ts';
 import { SavedFilter } from '../../src/models/saved-filter.ts';
 import { Task } from '../../src/models/task.ts';
-import { createSession } from '../../src/modules/auth/sessions.ts';
 import { createDepartment } from '../admin.ts';
 import { createTokenClient, getOpenTask } from '../client.ts';
 import { createContract, createDocumentType, createFolder, createOrganisation, createUser } from '../factories.ts';
@@ -53,7 +52,7 @@ export async function createRouteFixture() {
   const [configuration, content, tokens] = await Promise.all([
     createConfiguration(organisation),
     createContent(organisation, actor),
-    runTransaction((transaction) => createSession(actor, transaction)),
+    signIn(actor),
   ]);
   const records = { ...organisationRecords, ...configuration, ...content, actor };
   const getIds = (recordsByName) => Object.values(recordsByName).map(({ id }) => id);

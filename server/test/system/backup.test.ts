@@ -9,9 +9,8 @@ import supertest from 'supertest';
 import { beforeEach, expect, it, onTestFinished } from 'vitest';
 
 import { createTemporaryDatabase } from '../../dev/database-administration.ts';
+import { signIn } from '../../dev/sign-in.ts';
 import { DEVELOPMENT_VARIABLES } from '../../dev/start-development-server.ts';
-import { runTransaction } from '../../src/database/connection.ts';
-import { createSession } from '../../src/modules/auth/sessions.ts';
 import { testServer } from '../server.ts';
 import { downloadFile, uploadFile } from './server-client.ts';
 import { startCluster } from './start-cluster.ts';
@@ -59,7 +58,7 @@ function verifyStorage(settings) {
 }
 
 it('restores a working server from the database, then the files', async ({ annotate }) => {
-  const { accessToken } = await runTransaction((transaction) => createSession(load.organisation.member, transaction));
+  const { accessToken } = await signIn(load.organisation.member);
   const earlierDocuments = [...load.acknowledgedDocuments];
 
   const settings = await backUpAndRestore(dumpDatabase, copyFiles);

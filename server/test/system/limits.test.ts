@@ -6,7 +6,7 @@ import { zipSync } from 'fflate';
 import sharp from 'sharp';
 import { afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { readPeakResidentMegabytes } from '../../benchmarks/extraction/process-usage.ts';
+import { readPeakResidentMegabytes } from '../../benchmarks/support/process-usage.ts';
 import { startServerProcess } from '../../dev/start-server-process.ts';
 import * as limits from '../../src/contract/limits.ts';
 import { createContract, createOrganisation } from '../factories.ts';

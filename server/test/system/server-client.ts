@@ -1,11 +1,10 @@
 import supertest from 'supertest';
 
-import { runTransaction } from '../../src/database/connection.ts';
-import { createSession } from '../../src/modules/auth/sessions.ts';
+import { signIn } from '../../dev/sign-in.ts';
 
 /** Returns a supertest agent that is signed in as `user` at another server than `testServer`. */
 export async function createServerClient(server, user) {
-  const { accessToken } = await runTransaction((transaction) => createSession(user, transaction));
+  const { accessToken } = await signIn(user);
   return supertest.agent(server.url).auth(accessToken, { type: 'bearer' });
 }
 
