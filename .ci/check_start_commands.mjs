@@ -56,10 +56,11 @@ const executeSql = (sql) => execFileSync('psql', [`${POSTGRES_URL}/postgres`, '-
 
 executeSql(`CREATE DATABASE ${DATABASE_NAME} TEMPLATE template0 ENCODING 'UTF8'`);
 try {
-    await checkCommand(['start', '--prefix', 'server'], {urls: [`${serverUrl}/health`], expectedSignInStatus: 404});
+    const serverUrls = [`${serverUrl}/health`, `${serverUrl}/console`];
+    await checkCommand(['start', '--prefix', 'server'], {urls: serverUrls, expectedSignInStatus: 404});
     await checkCommand(['run', 'dev'], {
         urls: [
-            `${serverUrl}/health`,
+            ...serverUrls,
             `http://localhost:${env.METRO_PORT}/status`,
             `http://localhost:${env.PREVIEW_PORT}`,
         ],

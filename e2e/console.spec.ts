@@ -4,13 +4,16 @@ import {expect} from '@playwright/test';
 
 import {createApiClient, createDocument} from './support/api';
 import {
-    buildConsole,
+    clickButton,
     expectNoSeriousViolations,
+    fillInputs,
     openConsole,
     openConsolePage,
+    saveForm,
     signInToConsole,
 } from './support/console';
 import * as setup from './support/console_setup';
+import {executeSql} from './support/database';
 import {test} from './support/fixtures';
 import {scanDocument} from './support/scan';
 import {DEMO_HOST} from './support/sign_in';
@@ -18,9 +21,7 @@ import {decideTask, openTask} from './support/tasks';
 
 const HOST = 'acme.test';
 
-// One worker runs the whole file, so that only one process writes the console's build output.
-test.describe.configure({mode: 'default', timeout: 240_000});
-test.beforeAll(buildConsole);
+test.describe.configure({timeout: 240_000});
 
 function runCreateEnvironment(server) {
     const options = ['--host', HOST, '--name', 'Acme', '--admin-email', `admin@${HOST}`, '--admin-name', 'Ada Admin'];
@@ -66,6 +67,26 @@ test('a member cannot sign in to the console', async ({page, server}) => {
     await signInToConsole(page, server, DEMO_HOST, `member@${DEMO_HOST}`);
 
     await expect(page.getByRole('alert')).toContainText('The console is for administrators only.');
+});
+
+test('a form keeps its input while an ended session is renewed in another tab', async ({context, page, server}) => {
+    await openConsole(page, server);
+    await signInToConsole(page, server, DEMO_HOST, `admin@${DEMO_HOST}`);
+    await openConsolePage(page, 'Settings');
+    await fillInputs(page, {'Organisation name': 'Acme'});
+    await executeSql(server, 'DELETE FROM sessions');
+    await clickButton(page, 'Save');
+
+    const [signInPage] = await Promise.all([
+        context.waitForEvent('page'),
+        page.getByRole('link', {name: 'Open sign-in in a new tab'}).click(),
+    ]);
+    await signInToConsole(signInPage, server, DEMO_HOST, `admin@${DEMO_HOST}`);
+    await signInPage.getByRole('heading', {name: 'Overview'}).waitFor();
+    await signInPage.close();
+    await saveForm(page);
+
+    await expect(page.getByRole('banner')).toContainText('Acme');
 });
 
 test('no console page has a serious axe violation in either theme', async ({page, server}) => {

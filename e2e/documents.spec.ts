@@ -3,14 +3,20 @@ import {expect} from '@playwright/test';
 import {createApiClient, createDocument} from './support/api';
 import {test} from './support/fixtures';
 
-const LONG_PRESS = {delay: 800};
-
 function openFolder(page, name) {
     return page.getByTestId('documents.folder.row').getByText(name, {exact: true}).click();
 }
 
 function getDocumentRow(page, title) {
     return page.getByTestId('document.row').filter({hasText: title});
+}
+
+/** Holds the press until it takes effect. After a fixed delay, a busy browser could see the release first. */
+async function startSelection(page, title) {
+    await getDocumentRow(page, title).hover();
+    await page.mouse.down();
+    await page.getByTestId('selection.bar').waitFor();
+    await page.mouse.up();
 }
 
 async function openEditForm(page, title) {
@@ -64,7 +70,7 @@ test('acceptance 8: a bulk move lists the document from a read-only folder as a 
     await page.getByTestId('tab_bar.documents.tab').click();
 
     await openFolder(page, 'Contracts');
-    await getDocumentRow(page, 'Cable supply').click(LONG_PRESS);
+    await startSelection(page, 'Cable supply');
     await getDocumentRow(page, 'Office lease').click();
     await page.getByRole('button', {name: 'All folders'}).click();
     await openFolder(page, 'Policies');

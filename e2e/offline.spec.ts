@@ -5,6 +5,11 @@ import {test} from './support/fixtures';
 import {capturePages, fillDocumentForm, openScan} from './support/scan';
 import {decideTask, openTask} from './support/tasks';
 
+/** Unlike `page.waitForResponse`, this also sees a request that completed before the call. */
+function waitForCompletedRequest(page, url) {
+    return page.waitForFunction((name) => performance.getEntriesByName(name).length > 0, url);
+}
+
 /** Restarts the app without a connection. A phone has the app's code installed, so only that is still served. */
 async function reloadOffline(page) {
     await page.route(`${process.env.PREVIEW_URL}/**`, async (route) => route.fulfill({response: await route.fetch()}));
@@ -17,7 +22,7 @@ async function reloadOffline(page) {
 
 test('an offline scan survives a reload and is filed once', async ({signIn, server}) => {
     const page = await signIn('member');
-    await page.waitForLoadState('networkidle');
+    await waitForCompletedRequest(page, `${server.url}/document-types`);
     await page.context().setOffline(true);
     await openScan(page);
     await capturePages(page, 2);

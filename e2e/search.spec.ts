@@ -4,7 +4,16 @@ import {createApiClient, createDocument} from './support/api';
 import {executeSql} from './support/database';
 import {test} from './support/fixtures';
 
-const DUE_DELAY_MS = 8000;
+/** Makes the task due in a few seconds and lets the app load that time. Fails if the time has passed by then. */
+async function loadImminentDueTime(page, server) {
+    await page.getByTestId('tab_bar.inbox.tab').click();
+    await executeSql(server, 'UPDATE tasks SET due_at = now() + make_interval(secs => 5)');
+    const [response] = await Promise.all([
+        page.waitForResponse('**/filters'),
+        page.getByTestId('tab_bar.search.tab').click(),
+    ]);
+    expect((await response.json()).items).toMatchObject([{nextDueAt: expect.any(String)}]);
+}
 
 test('acceptance 10: the count of an overdue filter increases when a due time passes', async ({server, signIn}) => {
     await createDocument(await createApiClient(server, 'member'));
@@ -15,10 +24,10 @@ test('acceptance 10: the count of an overdue filter increases when a due time pa
     await page.getByTestId('edit_filter.name.input').fill('Overdue');
     await page.getByTestId('edit_filter.save.button').click();
     await expect(page.getByTestId('edit_filter.screen')).toBeHidden();
-
-    await executeSql(server, `UPDATE tasks SET due_at = now() + interval '${DUE_DELAY_MS} milliseconds'`);
     await page.getByTestId('search.reset.button').click();
-
     await expect(page.getByTestId('filter.count')).toHaveText('0');
-    await expect(page.getByTestId('filter.count')).toHaveText('1', {timeout: 2 * DUE_DELAY_MS});
+
+    await expect(() => loadImminentDueTime(page, server)).toPass();
+
+    await expect(page.getByTestId('filter.count')).toHaveText('1');
 });

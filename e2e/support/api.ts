@@ -25,13 +25,19 @@ export async function createApiClient(server, login) {
     return (method, path, body) => sendRequest(server.url + path, {method, body, accessToken});
 }
 
-/** Scans a document and returns `{documentId, displayId, version}`. The default is a contract in `Contracts`. */
-export async function createDocument(callApi, options = {}) {
+/** The default is a contract in `Contracts`. */
+export function buildDocumentForm(options = {}) {
     const {type = 'contract', title = 'Supply contract', metadata = {contractNumber: 'A-1'}} = options;
     const body = new FormData();
     body.append('type', type);
     body.append('title', title);
     body.append('metadata', JSON.stringify(metadata));
+    return body;
+}
+
+/** Scans a document and returns `{documentId, displayId, version}`. */
+export async function createDocument(callApi, options) {
+    const body = buildDocumentForm(options);
     body.append('pages', await openAsBlob('e2e/support/page.jpg'));
     return callApi('POST', '/documents/scan', body);
 }

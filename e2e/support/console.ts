@@ -1,13 +1,7 @@
-import {execFileSync} from 'node:child_process';
-
 import {AxeBuilder} from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 
 import {waitForSignInCode} from './sign_in';
-
-export function buildConsole() {
-    execFileSync('npm', ['run', 'build', '--workspace', 'console'], {cwd: 'server'});
-}
 
 export async function expectNoSeriousViolations(page) {
     await expect(page.getByRole('progressbar')).toHaveCount(0);

@@ -1,27 +1,24 @@
-import {fork} from 'node:child_process';
-import {once} from 'node:events';
-
 import {test as baseTest} from '@playwright/test';
 
-import {DEMO_HOST, submitAccount, waitForSignInCode} from './sign_in';
+import {forkServer} from '../../test/fork_server';
+
+import {signInToApp} from './sign_in';
+
+/** Separate from the timeout of the test, because a start includes all migrations. */
+const SERVER_TIMEOUT_MS = 120_000;
 
 export const test = baseTest.extend({
 
-    /** A real server with the demo organisation and no documents, on its own database. */
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
-    async server({}, use) {
-        const execArgv = ['--import', './dev/register-typescript.js'];
-        const child = fork('dev/e2e-main.ts', {cwd: 'server', execArgv});
-        const exit = once(child, 'exit');
-        const [server] = await Promise.race([once(child, 'message'), exit]);
-        if (!server?.url) {
-            throw new Error(`the server exited with code ${child.exitCode} before it was ready`);
-        }
+    isDatabaseEmpty: [false, {option: true}],
+    hasIdentityProvider: [false, {option: true}],
 
+    /** A real server with the demo organisation and no documents, on its own database. */
+    server: [async ({hasIdentityProvider, isDatabaseEmpty}, use) => {
+        const flags = [isDatabaseEmpty && '--empty', hasIdentityProvider && '--sso'].filter(Boolean);
+        const server = await forkServer('dev/e2e-main.ts', {flags});
         await use(server);
-        child.kill();
-        await exit;
-    },
+        await server.stop();
+    }, {timeout: SERVER_TIMEOUT_MS}],
 
     /** Opens the app on a new phone, which is a separate browser context. */
     async openApp({browser, server}, use) {
@@ -33,7 +30,7 @@ export const test = baseTest.extend({
             // A preview that Metro serves would otherwise reload when a source file changes.
             await context.routeWebSocket(/\/(hot|message)(\?|$)/, () => undefined);
             const page = await context.newPage();
-            const query = new URLSearchParams({apiUrl: server.url, ...previewOptions});
+            const query = new URLSearchParams({apiUrl: server.url, notifications: 'granted', ...previewOptions});
             await page.goto(`${process.env.PREVIEW_URL}/?${query}`);
             return page;
         });
@@ -42,11 +39,9 @@ export const test = baseTest.extend({
 
     /** Opens the app on a new phone and signs in as a demo user, such as `member`. */
     async signIn({openApp, server}, use) {
-        await use(async (login, options) => {
-            const email = `${login}@${DEMO_HOST}`;
+        await use(async (login, {host, ...options} = {}) => {
             const page = await openApp(options);
-            const code = await waitForSignInCode(server, email, () => submitAccount(page, DEMO_HOST, email));
-            await page.getByTestId('sign_in_code.code.input').fill(code);
+            await signInToApp(page, server, login, host);
             await page.getByTestId('inbox.screen').waitFor();
             return page;
         });

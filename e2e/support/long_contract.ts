@@ -1,3 +1,5 @@
+import {buildDocumentForm} from './api';
+
 const PAGE_COUNT = 40;
 const CLAUSES = [
     'Agreement No. K-104 dated March 15, 2025.',
@@ -16,10 +18,7 @@ export async function uploadLongContract(browser, callApi, title) {
     const content = await page.pdf();
     await page.close();
 
-    const body = new FormData();
-    body.append('type', 'contract');
-    body.append('title', title);
-    body.append('metadata', JSON.stringify({contractNumber: 'A-1'}));
+    const body = buildDocumentForm({title});
     body.append('fileName', 'contract.pdf');
     body.append('file', new Blob([content]));
     return callApi('POST', '/documents/upload', body);

@@ -20,3 +20,9 @@ export async function submitAccount(page, host, email) {
     await page.getByTestId('sign_in.email.input').fill(email);
     await page.getByTestId('sign_in.submit.button').click();
 }
+
+export async function signInToApp(page, server, login, host = DEMO_HOST) {
+    const email = `${login}@${host}`;
+    const code = await waitForSignInCode(server, email, () => submitAccount(page, host, email));
+    await page.getByTestId('sign_in_code.code.input').fill(code);
+}
