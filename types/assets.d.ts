@@ -1,3 +1,8 @@
+declare module '*.html' {
+    const assetId: number;
+    export default assetId;
+}
+
 declare module '*.ttf' {
     const assetId: number;
     export default assetId;

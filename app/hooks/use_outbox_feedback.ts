@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {useIntl} from 'react-intl';
 
 import {useSnackBar} from '@context/snack_bar';
+import {defineMessages} from '@i18n/define_messages';
 import {formatError} from '@i18n/error_messages';
 import {outboxItemSaved, outboxItemSent} from '@store/outbox';
 
@@ -12,7 +13,14 @@ import {useAppNavigation} from './use_app_navigation';
 import type {CreatedDocument} from '@typings/api';
 import type {AppError} from '@typings/result';
 
-/** Shows a snack bar when the server accepts an upload or an outbox item fails. */
+const taskResultMessages = defineMessages({
+    approve: {id: 'task.result.approve', defaultMessage: 'You approved “{title}”.'},
+    reject: {id: 'task.result.reject', defaultMessage: 'You rejected “{title}”.'},
+    forward: {id: 'task.result.forward', defaultMessage: 'You forwarded “{title}”.'},
+    supplement: {id: 'task.result.supplement', defaultMessage: 'You supplemented “{title}”.'},
+});
+
+/** Shows a snack bar when the server accepts an upload or a task action, and when an outbox item fails. */
 export function useOutboxFeedback() {
     const intl = useIntl();
     const store = useAppStore();
@@ -54,6 +62,10 @@ export function useOutboxFeedback() {
                     announceDocument(action.payload.response);
                 } else if (outboxItemSent.match(action) && action.payload.item.kind === 'fileReplacement') {
                     const text = intl.formatMessage({id: 'document_action.replace_file.success', defaultMessage: 'File replaced.'});
+                    showSnackBar({tone: 'success', text});
+                } else if (outboxItemSent.match(action) && action.payload.item.kind === 'taskAction') {
+                    const {title, payload} = action.payload.item;
+                    const text = intl.formatMessage(taskResultMessages[payload.action], {title});
                     showSnackBar({tone: 'success', text});
                 } else if (outboxItemSaved.match(action) && action.payload.state === 'failed' && action.payload.error) {
                     announceFailure(action.payload.error);

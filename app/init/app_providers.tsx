@@ -7,6 +7,7 @@ import {SnackBarProvider} from '@components/snack_bar';
 import {LocaleProvider} from '@context/locale';
 import {ServicesContext} from '@context/services';
 import {ThemeProvider} from '@context/theme';
+import {AppLockGate} from '@screens/app_lock/app_lock_gate';
 
 import {ErrorBoundary} from './error_boundary';
 
@@ -30,7 +31,9 @@ export function AppProviders({runtime, services, children}: Props) {
                             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                                 <KeyboardProvider>
                                     <ErrorBoundary>
-                                        <SnackBarProvider>{children}</SnackBarProvider>
+                                        <AppLockGate>
+                                            <SnackBarProvider>{children}</SnackBarProvider>
+                                        </AppLockGate>
                                     </ErrorBoundary>
                                 </KeyboardProvider>
                             </SafeAreaProvider>

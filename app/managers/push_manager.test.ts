@@ -26,6 +26,7 @@ describe('live updates', () => {
         ['getInbox', 'connected', 'GET /tasks'],
         ['getDocument', 'document_changed', 'GET /documents/:id'],
         ['getDocument', 'connected', 'GET /documents/:id'],
+        ['getDocument', 'access_changed', 'GET /documents/:id'],
         ['getFilters', 'document_changed', 'GET /filters'],
     ])('should refetch %s after %s', async (endpointName, type, routeKey) => {
         const document = buildDocumentDetail();

@@ -9,5 +9,8 @@ export function subscribeToConnectivity(listener: (isOnline: boolean) => void) {
 
 export function subscribeToForeground(listener: (isForeground: boolean) => void) {
     const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+
+    // A background task starts the app without a change event.
+    listener(AppState.currentState !== 'background');
     return () => subscription.remove();
 }

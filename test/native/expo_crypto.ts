@@ -1,9 +1,16 @@
-import {createCipheriv, createDecipheriv, randomBytes} from 'node:crypto';
+import {createCipheriv, createDecipheriv, createHash, randomBytes} from 'node:crypto';
 
 export {randomUUID} from 'node:crypto';
 
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
+
+export const CryptoDigestAlgorithm = {SHA256: 'sha256'};
+export const CryptoEncoding = {BASE64: 'base64'};
+
+export async function digestStringAsync(algorithm, text, {encoding}) {
+    return createHash(algorithm).update(text).digest(encoding);
+}
 
 export const AESEncryptionKey = {
     generate: async () => ({encoded: async (encoding) => randomBytes(32).toString(encoding)}),

@@ -1,4 +1,5 @@
 import {getIntl} from '@i18n/get_intl';
+import {selectIsAppLockEnabled} from '@selectors/app_lock';
 import {selectIsForeground} from '@selectors/device';
 import {selectCurrentUser} from '@selectors/session';
 import {bannerChanged} from '@store/notifications';
@@ -20,14 +21,21 @@ export function recordPresentation({id, userId, createdAt}: Notification): AppTh
 /** Shows the in-app banner while the app is open, and a system notification otherwise. */
 export function presentNotification(notification: Notification): AppThunk {
     return async (dispatch, getState, {services}) => {
-        if (selectCurrentUser(getState())?.id !== notification.userId) {
+        const user = selectCurrentUser(getState());
+        if (user?.id !== notification.userId) {
             return;
         }
         if (selectIsForeground(getState())) {
             dispatch(bannerChanged(notification));
         } else {
-            const {id, text} = notification;
-            await services.notifications.showNotification({id, text, url: buildNotificationLink(notification)});
+            // The system shows a notification outside the app lock, so with the lock it names no document.
+            const intl = getIntl(user.language);
+            const genericText = intl.formatMessage({id: 'notifications.hidden', defaultMessage: 'You have a new notification. Open Paraph to read it.'});
+            await services.notifications.showNotification({
+                id: notification.id,
+                text: selectIsAppLockEnabled(getState()) ? genericText : notification.text,
+                url: buildNotificationLink(notification),
+            });
         }
         await dispatch(recordPresentation(notification));
     };

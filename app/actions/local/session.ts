@@ -21,13 +21,14 @@ export function startSession(user: User): AppThunk {
     };
 }
 
-/** Clears the tokens and the cache. Outbox items and drafts stay on the device. */
+/** Clears the tokens, the cache and the cookies. Outbox items and drafts stay on the device. */
 export function endSession(cause?: AppError): AppThunk {
-    return async (dispatch, _getState, {credentialStorage}) => {
+    return async (dispatch, _getState, {credentialStorage, services}) => {
         dispatch(sessionEnded(cause));
         await credentialStorage.clearCredentials().catch((error) => logError('deleting the tokens failed', error));
         dispatch(api.util.resetApiState());
         await dispatch(clearDocumentCache()).catch((error) => logError('clearing the cache failed', error));
+        services.deviceSecurity.clearCookies();
     };
 }
 

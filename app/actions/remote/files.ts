@@ -4,7 +4,7 @@ import {getStorableFileName, hasPageImages} from '@utils/files';
 import {logError} from '@utils/logger';
 
 import type {Page} from '@client/rest/api';
-import type {FileIds, FileResource} from '@client/rest/file_resources';
+import type {FileIds, FileResource, ShareableFile} from '@client/rest/file_resources';
 import type {AppThunk} from '@store/create_store';
 import type {DocumentFile} from '@typings/api';
 import type {Result} from '@typings/result';
@@ -55,11 +55,9 @@ export function cacheFileForOffline(documentId: string, file: DocumentFile): App
 }
 
 /** Downloads the file, then opens the system share sheet. */
-export function shareDocumentFile(documentId: string, file: DocumentFile): AppThunk<Result<null>> {
+export function shareDocumentFile({resource, fileName, mimeType}: ShareableFile): AppThunk<Result<null>> {
     return async (dispatch, _getState, {services}) => {
-        const {id: fileId, fileName, mimeType} = file;
-        const hasText = file.textExtractionStatus === 'ready';
-        const {data: path, error} = await dispatch(cacheResource({documentId, fileId, kind: 'download', hasText}));
+        const {data: path, error} = await dispatch(cacheResource(resource));
         if (error) {
             return {error};
         }
@@ -68,7 +66,7 @@ export function shareDocumentFile(documentId: string, file: DocumentFile): AppTh
             await services.files.shareFile(path, {fileName: getStorableFileName(fileName), mimeType});
             return {data: null};
         } catch (cause) {
-            logError(`sharing file ${fileId} failed`, cause);
+            logError(`sharing file ${resource.fileId} failed`, cause);
             return {error: {code: 'storage_failed'}};
         }
     };

@@ -10,6 +10,7 @@ export type CacheTag = Parameters<typeof api.util.invalidateTags>[0][number];
 export function getOutdatedTags(message: PushMessage): CacheTag[] {
     switch (message.type) {
         case 'connected':
+        case 'access_changed':
             return ['Inbox', 'Document', 'Filters', 'Notifications'];
         case 'inbox_changed':
             return ['Inbox'];

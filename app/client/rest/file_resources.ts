@@ -1,6 +1,7 @@
 import {getDocumentCacheDirectory} from '@utils/cache_paths';
 
 import type {Download} from '../download';
+import type {DocumentFile, User} from '@typings/api';
 
 export type FileIds = {documentId: string; fileId: string};
 
@@ -9,10 +10,19 @@ export type FileResource = FileIds & (
     | {kind: 'preview'}
     | {kind: 'thumbnail'; pageNumber: number}
     | {kind: 'text'; cursor: string}
+    | {kind: 'approvalSheet'; version: number; language: User['language']}
 
     // A scan gains its text layer once, which makes it another resource.
     | {kind: 'download'; hasText: boolean}
 );
+
+export type ShareableFile = {resource: FileResource; fileName: string; mimeType: string};
+
+export function getShareableFile(documentId: string, file: DocumentFile): ShareableFile {
+    const {id: fileId, fileName, mimeType} = file;
+    const hasText = file.textExtractionStatus === 'ready';
+    return {resource: {documentId, fileId, kind: 'download', hasText}, fileName, mimeType};
+}
 
 /** Returns the request for a resource and the path of its cached copy. */
 export function getResourceRequest(resource: FileResource): Pick<Download, 'path' | 'call'> {
@@ -42,6 +52,13 @@ export function getResourceRequest(resource: FileResource): Pick<Download, 'path
             return {
                 path: `${directory}/text-${resource.cursor}.json`,
                 call: (http) => http.GET('/documents/{id}/files/{fileId}/pages', {params, parseAs}),
+            };
+        }
+        case 'approvalSheet': {
+            const params = {path: {id}, query: {language: resource.language}};
+            return {
+                path: `${directory}/${resource.version}-${resource.language}.pdf`,
+                call: (http) => http.GET('/documents/{id}/approval-sheet', {params, parseAs}),
             };
         }
         case 'download': {
