@@ -20,6 +20,7 @@ import { routes } from './routes.ts';
 import type { Services } from './services.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
 /** Allows the largest upload at 128 kbit/s. Node's default of 5 minutes also ends an upload that makes progress. */
 const REQUEST_TIMEOUT_MS = 120 * 60_000;
 const SOCKET_IDLE_TIMEOUT_MS = 5 * 60_000;
@@ -57,7 +58,10 @@ export async function startServer(
     async stop() {
       const timeout = waitForTimeout(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false });
       void timeout.then(() => httpServer.closeAllConnections());
+      // `close` ends only the connections that are idle now. A busy keep-alive connection would keep sending requests.
+      const idleCheckTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
       await Promise.all([once(httpServer.close(), 'close'), socketServer?.stop(), jobRunner?.stop()]);
+      clearInterval(idleCheckTimer);
       await Promise.race([waitForRunningRequests(), timeout]);
       await metricsServer?.stop();
       await database.close();
