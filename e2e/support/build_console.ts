@@ -1,11 +1,6 @@
 import {execFileSync} from 'node:child_process';
 
-/**
- * Runs once before the workers start, because a build empties the directory that their servers read.
- * PREVIEW_URL names a running `npm run dev`. That keeps the console built, and Vite refuses a second build beside it.
- */
+/** Runs once before the workers start, because a build empties the directory that their servers read. */
 export default function buildConsole() {
-    if (!process.env.PREVIEW_URL) {
-        execFileSync('npm', ['run', 'build', '--workspace', 'console'], {cwd: 'server'});
-    }
+    execFileSync('npm', ['run', 'build', '--workspace', 'console'], {cwd: 'server'});
 }

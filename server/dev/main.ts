@@ -1,4 +1,5 @@
 import { waitForShutdownSignal } from '../src/server.ts';
+import { buildConsole } from './build-console.ts';
 import { createDatabaseIfMissing, DEVELOPMENT_DATABASE_URL } from './database-administration.ts';
 import { DEMO_HOST, DEMO_USERS } from './demo/demo-organisation.ts';
 import { seedDemoData } from './demo/seed-demo-data.ts';
@@ -6,11 +7,10 @@ import { describeStartupError } from './describe-startup-error.ts';
 import { createFakeMailer } from './fake-mailer.ts';
 import { DEMO_SSO_HOST, startDemoSso } from './sso/start-demo-sso.ts';
 import { startDevelopmentServer } from './start-development-server.ts';
-import { watchConsole } from './watch-console.ts';
 
 try {
   await createDatabaseIfMissing(DEVELOPMENT_DATABASE_URL);
-  watchConsole();
+  await buildConsole();
   const mailer = createFakeMailer(({ to, text }) => console.log(`Mail to ${to}: ${text.replaceAll('\n', ' ')}`));
   const server = await startDevelopmentServer(process.env, mailer);
   await seedDemoData(server.context);
