@@ -57,7 +57,12 @@ export async function recognizeText(image: GrayImage, layout: 'page' | 'block'):
     throw error;
   });
   const worker = await workerPromise;
-  await worker.setParameters({ tessedit_pageseg_mode: PAGE_SEGMENTATION_MODES[layout], user_defined_dpi: '200' });
+  await worker.setParameters({
+    tessedit_pageseg_mode: PAGE_SEGMENTATION_MODES[layout],
+    user_defined_dpi: '200',
+    // By default, each uncertain line is read again inverted. The preprocessing has already made all text dark.
+    tessedit_do_invert: '0',
+  });
 
   // The debug output keeps Tesseract's diagnostics out of the server log.
   const outputFormats = { text: true, blocks: true, pdf: true, debug: true };
