@@ -4,6 +4,7 @@ type LocalErrorCode =
     | 'network_error'
     | 'request_timeout'
     | 'storage_failed'
+    | 'preceding_item_discarded'
     | 'camera_failed'
     | 'passcode_missing'
     | 'unlock_failed';

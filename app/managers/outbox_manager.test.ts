@@ -258,6 +258,18 @@ describe('outbox storage', () => {
         expect(await services.files.listDirectory('outbox')).toEqual([]);
     });
 
+    it('should hold back an approval whose preceding supplement is discarded', async () => {
+        const routes = {[SUPPLEMENT_ROUTE]: new ErrorReply(422, 'metadata_invalid'), [APPROVE_ROUTE]: WRITE_RESULT};
+        const {server, store, enqueueItems, getItems} = await createOutbox(routes);
+        await enqueueItems(SUPPLEMENT, buildTaskAction());
+
+        await store.dispatch(discardOutboxItem(getItems()[0]));
+        await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+        expect(server.getRequests(APPROVE_ROUTE)).toEqual([]);
+        expect(getItems()).toMatchObject([{state: 'failed', error: {code: 'preceding_item_discarded'}}]);
+    });
+
     it('should not discard an item that is being sent', async () => {
         const outbox = await createOutbox({[APPROVE_ROUTE]: createDeferredRoute().handleRequest});
         await outbox.enqueueItems(buildTaskAction());

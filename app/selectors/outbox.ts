@@ -66,6 +66,12 @@ export function selectVersionedItems(state: RootState, documentId: string) {
     return selectOutboxItems(state).filter(isVersionedItem).filter((item) => item.payload.documentId === documentId);
 }
 
+/** Returns the pending items that assume `item` is applied first, such as an approval after a supplement. */
+export function selectDependentItems(state: RootState, item: OutboxItem) {
+    const items = isVersionedItem(item) ? selectVersionedItems(state, item.payload.documentId) : [];
+    return items.filter((other) => other.state === 'pending' && other.sequenceNumber > item.sequenceNumber);
+}
+
 /** Returns the queued or failed decision on a document. */
 export function selectQueuedDecision(state: RootState, documentId: string) {
     return selectVersionedItems(state, documentId).find(isDecision);

@@ -1,4 +1,10 @@
-import {getItemDocumentId, selectOutboxItem, selectOutboxItems, selectWriteReceipts} from '@selectors/outbox';
+import {
+    getItemDocumentId,
+    selectDependentItems,
+    selectOutboxItem,
+    selectOutboxItems,
+    selectWriteReceipts,
+} from '@selectors/outbox';
 import {selectCurrentUser, selectIsSignedInAs} from '@selectors/session';
 import {
     outboxItemDiscarded,
@@ -105,6 +111,10 @@ export function discardOutboxItem({id}: OutboxItem): AppThunk {
         const item = findIdleItem(selectOutboxItems(getState()), id);
         if (!owner || !item) {
             return;
+        }
+        for (const dependentItem of selectDependentItems(getState(), item)) {
+            const error = {code: 'preceding_item_discarded' as const};
+            dispatch(updateSendingState(owner, {...dependentItem, state: 'failed', error}));
         }
         dispatch(outboxItemDiscarded(id));
         try {
