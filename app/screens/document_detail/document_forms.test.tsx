@@ -1,6 +1,8 @@
 import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 
 import {enqueueOutboxItem} from '@actions/local/outbox';
+import {endSession} from '@actions/local/session';
+import {selectDraft} from '@selectors/drafts';
 import {buildDocumentDetail, buildDocumentType, buildField, buildPage} from '@test/factories';
 import {ErrorReply} from '@test/fake_server';
 import {renderWithProviders} from '@test/render';
@@ -136,6 +138,30 @@ describe('SupplementTaskScreen', () => {
         await renderForm(SupplementTaskScreen);
 
         expect(screen.getByTestId('supplement.submit.button')).toBeDisabled();
+    });
+
+    it('should keep no draft of a value that was typed and then restored', async () => {
+        const {store, document} = await renderForm(SupplementTaskScreen);
+        await fireEventAsync.changeText(screen.getByLabelText('Amount'), '1000.2');
+
+        await screen.unmountAsync();
+
+        expect(selectDraft(store.getState(), `supplement/${document.id}`)).toBeUndefined();
+    });
+
+    it('should report a change that is newer than its restored draft', async () => {
+        const {services, runtime, document} = await renderForm(SupplementTaskScreen);
+        await fireEventAsync.changeText(screen.getByLabelText('Amount'), '7');
+        await screen.unmountAsync();
+        await runtime.store.dispatch(endSession());
+
+        await renderForm(SupplementTaskScreen, {
+            params: {documentId: document.id},
+            routes: {[DETAIL_ROUTE]: {...document, version: 2}},
+            services: {storage: services.storage, secureStorage: services.secureStorage},
+        });
+
+        expect(await screen.findByText('Document changed by someone else.')).toBeOnTheScreen();
     });
 
     it('should reopen a refused supplement with its file', async () => {

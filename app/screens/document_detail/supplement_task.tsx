@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useIntl} from 'react-intl';
 
 import {AppText} from '@components/app_text';
@@ -25,7 +25,7 @@ import {taskMessages} from './components/task/task_messages';
 import {useTaskSubmission} from './components/task/use_task_submission';
 import {WriteButton} from './components/write_button';
 import {parseEdits, type TypedEdits} from './parse_edits';
-import {useShownVersion} from './use_shown_version';
+import {useShownVersion, type OpenedVersion} from './use_shown_version';
 
 import type {DocumentDetail} from '@typings/api';
 import type {RootScreenProps} from '@typings/navigation';
@@ -38,7 +38,7 @@ type FormProps = {
     editedItem: OutboxItem | undefined;
 };
 
-type SupplementInput = {edits: TypedEdits; note: string; files: NamedOutboxFile[]};
+type SupplementInput = {edits: TypedEdits; note: string; files: NamedOutboxFile[]; openedVersion?: OpenedVersion};
 
 const messages = defineMessages({
     description: {id: 'supplement.description', defaultMessage: 'Attach a file or correct the details. The task stays with you.'},
@@ -58,8 +58,8 @@ function getInitialInput({document, editedItem}: FormProps): SupplementInput {
 function SupplementForm(props: FormProps) {
     const {document, editedItem} = props;
     const intl = useIntl();
-    const shownVersion = useShownVersion(document);
     const draft = useDraft(`supplement/${document.id}`, getInitialInput(props), editedItem);
+    const shownVersion = useShownVersion(document, draft.value.openedVersion);
     const {enqueueAction, isTaskClosed, error} = useTaskSubmission(document, shownVersion.version, draft.enqueueDraft);
     const [isValidated, setIsValidated] = useState(false);
     const [isSaved, setIsSaved] = useState(false);
@@ -67,7 +67,19 @@ function SupplementForm(props: FormProps) {
     const {edits, note, files} = draft.value;
     const {changes, isValid, hasChanges} = parseEdits(document, edits);
     const isEmpty = !hasChanges && files.length === 0;
-    const updateInput = (update: Partial<SupplementInput>) => draft.setValue((input) => ({...input, ...update}));
+    const hasUnsentInput = !isEmpty || note.trim() !== '';
+
+    function updateInput(update: Partial<SupplementInput>) {
+        draft.setValue((input) => ({...input, ...update, openedVersion: shownVersion.openedVersion}));
+    }
+
+    // A value that was typed and then restored would become a change once someone else edits that field.
+    const discardUnchangedDraft = useEffectEvent(() => {
+        if (!hasUnsentInput) {
+            draft.discardDraft();
+        }
+    });
+    useEffect(() => () => discardUnchangedDraft(), []);
 
     const [submitSupplement, isSubmitting] = useSubmit(async () => {
         setIsValidated(true);
@@ -114,7 +126,7 @@ function SupplementForm(props: FormProps) {
                 />
             </ScreenFooter>
             <DiscardGuard
-                hasChanges={!isEmpty || note.trim() !== ''}
+                hasChanges={hasUnsentInput}
                 isSaved={isSaved}
                 onDiscard={draft.discardDraft}
             />
