@@ -40,11 +40,13 @@ function formatFieldValue({ dataType }: FieldDefinition, value: FieldValue, text
   return dataType === 'date' ? formatInTimeZone(new Date(value), 'UTC', texts.datePattern) : value;
 }
 
-/** Fields that stay editable are left out, because an approval does not cover them. */
+/** An approval does not cover a field that is editable, or that was edited while it was, so both are left out. */
 function buildDocumentTable({ document, documentType, finalApproval, texts, formatTime }: SheetContext): PdfTable {
+  const laterEvents = document.movementEvents.slice(document.movementEvents.indexOf(finalApproval));
+  const editedFieldKeys = laterEvents.flatMap(({ changes }) => changes.map((change) => change.field?.key));
   const fieldRows = documentType.fields.flatMap((field) => {
     const value = document.metadata[field.key];
-    const isCovered = value !== undefined && !field.editableAfterApproval;
+    const isCovered = value !== undefined && !field.editableAfterApproval && !editedFieldKeys.includes(field.key);
     return isCovered ? [[field.label, formatFieldValue(field, value, texts)]] : [];
   });
   const rows = [

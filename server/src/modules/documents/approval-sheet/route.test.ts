@@ -37,6 +37,16 @@ it('shows the file checksum', async () => {
   expect(await readSheetText(member, document)).toContain(sha256);
 });
 
+it('omits a field that was edited after the approval and is no longer editable', async () => {
+  const { member, document, documentType } = await createApprovedContract();
+  await patchDocument(member, document, { metadata: { signedOn: '2025-03-01' } });
+  await documentType.update({
+    fields: documentType.fields.map((field) => ({ ...field, editableAfterApproval: false })),
+  });
+
+  expect(await readSheetText(member, document)).not.toContain('1 Mar 2025');
+});
+
 it("uses the reader's language", async () => {
   const { member, document } = await createApprovedContract();
   await member.update({ language: 'uk' });
