@@ -81,7 +81,7 @@ export function createRuntime(services: Services) {
     }
 
     /** Restores the stored state once. After a failure, the next call tries again. */
-    function start() {
+    function startRuntime() {
         startup ??= restoreState().catch((cause) => {
             startup = undefined;
             throw cause;
@@ -91,10 +91,10 @@ export function createRuntime(services: Services) {
 
     return {
         store,
-        start,
+        start: startRuntime,
 
         async runBackgroundSync() {
-            await start();
+            await startRuntime();
             if (selectCurrentUser(getState())) {
                 await Promise.all(BACKGROUND_ACTIONS.map((createAction) => dispatch(createAction())));
 

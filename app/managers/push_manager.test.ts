@@ -27,10 +27,11 @@ describe('live updates', () => {
         ['getDocument', 'document_changed', 'GET /documents/:id'],
         ['getDocument', 'connected', 'GET /documents/:id'],
         ['getDocument', 'access_changed', 'GET /documents/:id'],
+        ['getFolders', 'access_changed', 'GET /folders'],
         ['getFilters', 'document_changed', 'GET /filters'],
     ])('should refetch %s after %s', async (endpointName, type, routeKey) => {
         const document = buildDocumentDetail();
-        const routes = {'GET /tasks': buildPage(), 'GET /filters': buildPage(), 'GET /documents/:id': document};
+        const routes = {[routeKey]: buildPage(), 'GET /documents/:id': document};
         const {server, services, store} = await createTestRuntime({routes});
         await store.dispatch(api.endpoints[endpointName].initiate(document.id));
         const requestCount = server.getRequests(routeKey).length;

@@ -2,8 +2,10 @@ import {Fragment, useState} from 'react';
 import {useIntl} from 'react-intl';
 
 import {useGetForwardGroupsQuery} from '@client/rest/bulk';
+import {useAppStore} from '@hooks/store';
 import {actionMessages} from '@i18n/action_messages';
 import {defineMessages} from '@i18n/define_messages';
+import {selectQueuedDecision} from '@selectors/outbox';
 import {resolveForwardChoice, type ForwardChoice} from '@utils/forward_choice';
 
 import {AppText} from '../app_text';
@@ -27,7 +29,11 @@ const QUERY_OPTIONS = {refetchOnFocus: false, refetchOnReconnect: false};
 /** Asks for one target per current stage, and sends one request for each. */
 export function BulkForwardForm({documents, isSubmitting, onSubmit}: BulkFormProps) {
     const intl = useIntl();
-    const query = useGetForwardGroupsQuery({documentIds: documents.map(({id}) => id)}, QUERY_OPTIONS);
+    const store = useAppStore();
+    const [undecidedIds] = useState(() => (
+        documents.map(({id}) => id).filter((id) => !selectQueuedDecision(store.getState(), id))
+    ));
+    const query = useGetForwardGroupsQuery({documentIds: undecidedIds}, QUERY_OPTIONS);
     const [choicesByStageId, setChoicesByStageId] = useState<Record<string, ForwardChoice>>({});
     const [isValidated, setIsValidated] = useState(false);
 

@@ -1,11 +1,13 @@
 import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 
+import {enqueueOutboxItem, saveWriteReceipt} from '@actions/local/outbox';
 import * as listRowModule from '@components/list_row';
 import * as listModule from '@components/refreshable_list';
 import {RecentDocumentsScreen} from '@screens/recent_documents/recent_documents';
 import {documentSelected} from '@store/selection';
 import {buildDocument, buildDocumentType, buildFolder, buildPage} from '@test/factories';
 import {ErrorReply} from '@test/fake_server';
+import {buildTaskAction} from '@test/offline';
 import {renderWithProviders} from '@test/render';
 
 import {DocumentsScreen} from './documents';
@@ -171,6 +173,24 @@ describe('BulkSheet', () => {
 
         const items = [{documentId: 'Lease', version: 4}, {documentId: 'Supply', version: 4}];
         expect(await submitBulkSheet(server)).toEqual([{action: 'update', items, metadata: {amount: 1000.2}}]);
+    });
+
+    it('should send the version that the user\'s own write produced', async () => {
+        const {server, store} = await selectTwoDocuments();
+        await act(() => store.dispatch(saveWriteReceipt({documentId: 'Lease', sentVersion: 4, newVersion: 5})));
+        await pressTexts('Actions', 'Update a field', 'Field', 'Amount');
+
+        expect(await submitBulkSheet(server)).toMatchObject([{items: [{version: 5}, {version: 4}]}]);
+    });
+
+    it('should not forward a document that has a queued decision', async () => {
+        const {server, store} = await selectTwoDocuments({'POST /bulk/forward-groups': {groups: []}});
+        await act(() => store.dispatch(enqueueOutboxItem(buildTaskAction({documentId: 'Lease'}))));
+
+        await pressTexts('Actions', 'Forward');
+        await screen.findByTestId('bulk_sheet.submit.button');
+
+        expect(server.getRequests('POST /bulk/forward-groups')).toMatchObject([{body: {documentIds: ['Supply']}}]);
     });
 
     it('should give the reason for a failure', async () => {

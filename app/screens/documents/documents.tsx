@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useIntl} from 'react-intl';
 
 import {useGetFoldersQuery} from '@client/rest/folders';
@@ -27,10 +27,18 @@ export function DocumentsScreen() {
     const [sort, setSort] = useState<DocumentSort>('updated');
     const openFolder = foldersQuery.data?.items.find((folder) => folder.id === openFolderId);
 
+    // A tab stays mounted, and other users' uploads change the counts meanwhile.
+    const {refetch: refetchFolders} = foldersQuery;
+    useEffect(() => {
+        if (isFocused) {
+            refetchFolders();
+        }
+    }, [isFocused, refetchFolders]);
+
     const openParentFolder = () => setOpenFolderId(openFolder?.parentId ?? null);
     useHardwareBack(openParentFolder, isFocused && openFolder !== undefined);
 
-    const listProps = {onOpenFolder: setOpenFolderId, onRefreshFolders: foldersQuery.refetch};
+    const listProps = {onOpenFolder: setOpenFolderId, onRefreshFolders: refetchFolders};
     return (
         <TabScreen
             title={openFolder?.name ?? intl.formatMessage(tabMessages.Documents)}
