@@ -6,7 +6,7 @@ export const text = selectText({
   en: {
     title: 'Import users',
     description:
-      'Columns: email, name, roles, departments and language. A known email updates its account, and an empty cell keeps the current value. Separate several roles or departments with commas.',
+      'Columns: email, name, roles, departments and, for new accounts, language. A known email updates its account, and an empty cell keeps the current value. Separate several roles or departments with commas.',
     template: 'Download a template',
     file: 'CSV file',
     chooseFile: 'Choose a file',
@@ -46,7 +46,7 @@ export const text = selectText({
   uk: {
     title: 'Імпорт користувачів',
     description:
-      'Стовпці: пошта, ПІБ, ролі, підрозділи та мова. Якщо обліковий запис із такою поштою вже є, його буде оновлено; порожня клітинка не змінює значення. Кілька ролей чи підрозділів розділяйте комами.',
+      'Стовпці: пошта, ПІБ, ролі, підрозділи та мова (лише для нових записів). Якщо обліковий запис із такою поштою вже є, його буде оновлено; порожня клітинка не змінює значення. Кілька ролей чи підрозділів розділяйте комами.',
     template: 'Завантажити шаблон',
     file: 'Файл CSV',
     chooseFile: 'Оберіть файл',
