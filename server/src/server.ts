@@ -6,6 +6,7 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import type { Router } from 'express';
 
 import type { Config } from './config.ts';
+import { closeDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { createExpressApp } from './http/create-express-app.ts';
 import { healthRoute } from './http/health-route.ts';
@@ -27,7 +28,7 @@ const SOCKET_IDLE_TIMEOUT_MS = 5 * 60_000;
 
 export interface RunningServer {
   port: number;
-  /** Stops accepting work, waits for running requests and jobs, then closes the database pool. */
+  /** Stops accepting work, waits for running requests and jobs, then closes the database pools. */
   stop(): Promise<void>;
 }
 
@@ -38,7 +39,7 @@ export async function startServer(
   extensionRouter?: Router,
 ): Promise<RunningServer> {
   const context = { ...services, config };
-  const database = connectModels(config);
+  connectModels(config);
   await migrateDatabase(config.DATABASE_URL);
 
   const servedRoutes = config.PROCESS_ROLE === 'worker' ? [healthRoute] : routes;
@@ -64,7 +65,7 @@ export async function startServer(
       clearInterval(idleCheckTimer);
       await Promise.race([waitForRunningRequests(), timeout]);
       await metricsServer?.stop();
-      await database.close();
+      await closeDatabase();
     },
   };
 }

@@ -1,7 +1,9 @@
 import { literal, Op, type WhereOptions } from 'sequelize';
 
 import { getDatabase } from '../database/connection.ts';
-import { Folder } from '../models/folder.ts';
+import { queryPreparedRows } from '../database/read-pool.ts';
+import { SqlParameters } from '../database/sql-parameters.ts';
+import type { Folder } from '../models/folder.ts';
 import type { User } from '../models/user.ts';
 
 // The visibility rule: a user reads a folder, and the documents in it, when the two share a role or a department.
@@ -27,20 +29,28 @@ export function canWriteFolder(user: AccessSubject, folder: FolderAccess): boole
   return canReadFolder(user, folder) && hasRoleOrDepartment(user, folder.writeRoles, folder.writeDepartments);
 }
 
-function buildReadableFolderSql({ environmentId, roles, departmentIds }: AccessSubject): string {
-  const escapeValue = (value: string) => getDatabase().escape(value);
-  return `environment_id = ${escapeValue(environmentId)} AND (
-    allowed_roles && ARRAY[${roles.map(escapeValue)}]::text[] OR
-    allowed_departments && ARRAY[${departmentIds.map(escapeValue)}]::uuid[])`;
+/** `encodeValue` returns the placeholder or the escaped literal of a value. */
+function buildReadableFolderSql(user: AccessSubject, encodeValue: (value: string | string[]) => string): string {
+  return `environment_id = ${encodeValue(user.environmentId)} AND (
+    allowed_roles && ${encodeValue(user.roles)}::text[] OR
+    allowed_departments && ${encodeValue(user.departmentIds)}::uuid[])`;
+}
+
+function escapeValue(value: string | string[]): string {
+  return Array.isArray(value) ? `ARRAY[${value.map(escapeValue)}]` : getDatabase().escape(value);
+}
+
+/** Returns a SELECT of the ids of the folders that the user reads. */
+export function buildReadableFolderQuery(user: AccessSubject, parameters: SqlParameters): string {
+  return `SELECT id FROM folders WHERE ${buildReadableFolderSql(user, (value) => parameters.bindValue(value))}`;
 }
 
 /** Every query that starts from documents restricts `folderId` to this list. `onlyFolderId` narrows the list. */
 export async function findReadableFolderIds(user: AccessSubject, onlyFolderId?: string): Promise<string[]> {
-  const folders = await Folder.findAll({
-    attributes: ['id'],
-    where: { [Op.and]: [literal(buildReadableFolderSql(user)), onlyFolderId ? { id: onlyFolderId } : {}] },
-    raw: true,
-  });
+  const parameters = new SqlParameters();
+  const folderQuery = buildReadableFolderQuery(user, parameters);
+  const sql = onlyFolderId ? `${folderQuery} AND id = ${parameters.bindValue(onlyFolderId)}` : folderQuery;
+  const folders = await queryPreparedRows<{ id: string }>(sql, parameters.values);
   return folders.map((folder) => folder.id);
 }
 
@@ -50,7 +60,7 @@ export async function findReadableFolderIds(user: AccessSubject, onlyFolderId?: 
  */
 export function getDocumentAccessCondition(user: AccessSubject, modelName: 'Task' | 'Notification') {
   return literal(`(
-    SELECT ${buildReadableFolderSql(user)} FROM folders
+    SELECT ${buildReadableFolderSql(user, escapeValue)} FROM folders
     WHERE id = (SELECT folder_id FROM documents WHERE id = "${modelName}".document_id))`);
 }
 

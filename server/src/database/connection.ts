@@ -1,21 +1,14 @@
 import pg from 'pg';
 import { QueryTypes, Sequelize, Transaction } from 'sequelize';
 
-/**
- * Sequelize adds its error listener a moment after a connection opens, and an error before that would end the
- * process. The error is not lost: the first query on the connection fails.
- */
-class ClientWithErrorListener extends pg.Client {
-  constructor(config: pg.ClientConfig) {
-    super(config);
-    this.on('error', () => undefined);
-  }
-}
+import { ClientWithErrorListener } from './client-with-error-listener.ts';
+import { getReadPool, openReadPool } from './read-pool.ts';
 
 let database: Sequelize | undefined;
 
-/** Opens the process's connection pool. Sequelize binds each model class to one instance, so there is only one. */
+/** Opens the process's connection pools. Sequelize binds each model class to one instance, so there is only one. */
 export function openDatabase(databaseUrl: string, poolSize: number): Sequelize {
+  openReadPool(databaseUrl, poolSize);
   database = new Sequelize(databaseUrl, {
     dialectModule: { ...pg, Client: ClientWithErrorListener },
     logging: false,
@@ -30,6 +23,10 @@ export function getDatabase(): Sequelize {
     throw new Error('getDatabase was called before openDatabase');
   }
   return database;
+}
+
+export async function closeDatabase(): Promise<void> {
+  await Promise.all([getDatabase().close(), getReadPool().end()]);
 }
 
 export function runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {

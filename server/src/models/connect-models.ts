@@ -1,5 +1,3 @@
-import type { Sequelize } from 'sequelize';
-
 import type { Config } from '../config.ts';
 import { openDatabase } from '../database/connection.ts';
 import { initAiAction } from './ai-action.ts';
@@ -65,9 +63,8 @@ const MODEL_INITIALIZERS = [
   initAiRun,
 ];
 
-/** Opens the connection pool and binds every model to it. */
-export function connectModels(config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>): Sequelize {
+/** Opens the database and binds every model to it. */
+export function connectModels(config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>): void {
   const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
   MODEL_INITIALIZERS.forEach((initModel) => initModel(database));
-  return database;
 }

@@ -78,10 +78,12 @@ function getDigitRunForms(run: string, text: string, { start }: TextRange): Word
 
 /** Splits `text` into runs of letters and runs of digits. All other characters only separate tokens. */
 export function findTokenRanges(text: string): TextRange[] {
-  return Array.from(text.matchAll(RUN_PATTERN), (match) => ({
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
+  const ranges: TextRange[] = [];
+  // `matchAll` would copy the pattern at each call.
+  for (let match = RUN_PATTERN.exec(text); match; match = RUN_PATTERN.exec(text)) {
+    ranges.push({ start: match.index, end: RUN_PATTERN.lastIndex });
+  }
+  return ranges;
 }
 
 export function tokenizeText(text: string): Token[] {

@@ -1,13 +1,32 @@
-import type { InferAttributes } from 'sequelize';
 import type { z } from 'zod';
 
-import type { DocumentType } from '../../models/document-type.ts';
 import type { Document } from '../../models/document.ts';
+import type { ListedDocumentType } from '../document-types/get-document-type.ts';
 import type { documentSchema } from './schemas.ts';
 
 export type SerializedDocument = z.infer<typeof documentSchema>;
 
-export function serializeDocument(document: InferAttributes<Document>, documentType: DocumentType): SerializedDocument {
+export const LISTED_DOCUMENT_ATTRIBUTES = [
+  'id',
+  'displayId',
+  'title',
+  'type',
+  'folderId',
+  'status',
+  'archivedFromStatus',
+  'currentStageId',
+  'dueAt',
+  'metadata',
+  'pageCount',
+  'ownerId',
+  'createdAt',
+  'updatedAt',
+  'version',
+] as const;
+
+export type ListedDocument = Pick<Document, (typeof LISTED_DOCUMENT_ATTRIBUTES)[number]>;
+
+export function serializeDocument(document: ListedDocument, documentType: ListedDocumentType): SerializedDocument {
   const listFields = documentType.fields.flatMap(({ key, label, dataType, showInList }) => {
     const value = document.metadata[key];
     return showInList && value !== undefined ? [{ label, dataType, value }] : [];

@@ -1,3 +1,4 @@
+import type { SqlParameters } from '../../database/sql-parameters.ts';
 import {
   buildFieldKey,
   buildPairKeys,
@@ -6,7 +7,6 @@ import {
   buildSequence,
 } from '../search-index/index-format.ts';
 import type { QueryClause } from './parse-query.ts';
-import type { SqlParameters } from './sql-parameters.ts';
 
 /** `fields` are the title, the identifiers and the metadata; `document` adds the text of the files. */
 export type MatchScope = 'fields' | 'document';
@@ -17,6 +17,9 @@ export interface EntryCondition {
   /** Whether an index evaluates the condition. */
   isIndexed: boolean;
 }
+
+/** A longer phrase is confirmed in the rows anyway, and further lists would exclude few of them. */
+const MAX_KEY_LIST_COUNT = 12;
 
 export function buildKeyCondition(alternativeKeys: string[], parameters: SqlParameters): EntryCondition {
   return { sql: `(field_keys || content_keys) && ${parameters.bindValue(alternativeKeys)}::text[]`, isIndexed: true };
@@ -34,22 +37,29 @@ function getRequiredKeyLists({ terms, valueTerm, prefixWords = [] }: QueryClause
       ];
     });
 
-  return [
-    ...buildKeyLists(terms, prefixWords.map(buildPrefixKey)),
-    ...buildKeyLists(buildPairKeys(terms), buildPrefixPairKeys(prefixWords)),
-  ];
+  // The index reads a list only where the lists before it agree, so the rarest come first. Long terms tend to be rare.
+  const termLists = buildKeyLists(terms, prefixWords.map(buildPrefixKey));
+  termLists.sort(([leftKey = ''], [rightKey = '']) => rightKey.length - leftKey.length);
+  const pairLists = buildKeyLists(buildPairKeys(terms), buildPrefixPairKeys(prefixWords));
+  return [...termLists.slice(0, 1), ...pairLists, ...termLists.slice(1)].slice(0, MAX_KEY_LIST_COUNT);
 }
 
-/** Confirms that the terms of the clause are adjacent, which the index does not record. */
-function buildPhraseCondition(clause: QueryClause, scope: MatchScope, parameters: SqlParameters): EntryCondition {
+/** Returns the SQL condition that the fields match the clause. Unlike the keys, their text is stored in the row. */
+export function buildFieldMatchCondition(clause: QueryClause, parameters: SqlParameters): string {
   const alternatives = [buildSequenceCondition('field_terms', clause, parameters)];
+  if (clause.prefixWords) {
+    alternatives.push(`strpos(field_words, ${parameters.bindValue(buildSequence(clause.prefixWords).trimEnd())}) > 0`);
+  }
   if (clause.valueTerm) {
     // The creation date is only a key.
     alternatives.push(`${parameters.bindValue(buildFieldKey(clause.valueTerm))} = ANY(field_keys)`);
   }
-  if (clause.prefixWords) {
-    alternatives.push(`strpos(field_words, ${parameters.bindValue(buildSequence(clause.prefixWords).trimEnd())}) > 0`);
-  }
+  return `(${alternatives.join(' OR ')})`;
+}
+
+/** Confirms that the terms of the clause are adjacent, which the index does not record. */
+function buildPhraseCondition(clause: QueryClause, scope: MatchScope, parameters: SqlParameters): EntryCondition {
+  const alternatives = [buildFieldMatchCondition(clause, parameters)];
   if (scope === 'document') {
     // OFFSET 0 prevents a plan that evaluates the subquery once, for the pages of all documents.
     alternatives.push(`EXISTS (

@@ -146,7 +146,7 @@ describe('search completeness', () => {
 
   it('counts exactly the documents of a naive scan', async () => {
     const property = fc.asyncProperty(searchArbitrary, async (search) => {
-      const [{ documentCount }] = await countMatches(organisation[search.role], [buildCriteria(search)]);
+      const { documentCount } = await countMatches(organisation[search.role], buildCriteria(search));
 
       expect(documentCount).toBe(scanDocuments(search).length);
     });

@@ -1,49 +1,46 @@
-import { findReadableFolderIds } from '../../access/folder-access.ts';
-import { queryRows } from '../../database/connection.ts';
+import { queryPreparedRows } from '../../database/read-pool.ts';
+import { SqlParameters } from '../../database/sql-parameters.ts';
 import type { User } from '../../models/user.ts';
 import type { EntryCondition } from './clause-conditions.ts';
-import { buildEntryQuery, runSearchTransaction } from './entry-query.ts';
+import { buildEntryQuery, buildReadableFoldersClause } from './entry-query.ts';
+import { planSingleRange } from './plan-ranges.ts';
 import type { SearchCriteria } from './schemas.ts';
 import { buildFilterConditions, buildQueryConditions, prepareSearch, type Search } from './search-conditions.ts';
-import { SqlParameters } from './sql-parameters.ts';
 
-export interface MatchCount {
+interface MatchCount {
   documentCount: number;
   /** The time at which `documentCount` next increases without a write. */
   nextDueAt: Date | null;
 }
 
+function buildMatchQuery(search: Search, parameters: SqlParameters, extraConditions: EntryCondition[] = []): string {
+  const conditions = [
+    ...buildQueryConditions(search, 'document', parameters),
+    ...buildFilterConditions(search, parameters),
+    ...extraConditions,
+  ];
+  const ranges = [planSingleRange(search.range, search.statistics)];
+  return buildEntryQuery({ conditions, ranges, isOrdered: false }, parameters);
+}
+
 /** Selects the next due time among the documents that match all criteria except `overdueOnly`. */
-function buildNextDueQuery(search: Search, queryConditions: EntryCondition[], parameters: SqlParameters): string {
+function buildNextDueQuery(search: Search, parameters: SqlParameters): string {
   const upcomingTasks = `FROM tasks WHERE state = 'open' AND due_at >= ${parameters.bindValue(search.currentTime)}`;
-  const entryQuery = buildEntryQuery([
-    ...buildFilterConditions({ ...search, criteria: { ...search.criteria, overdueOnly: false } }, parameters),
-    ...queryConditions,
+  const matchQuery = buildMatchQuery({ ...search, criteria: { ...search.criteria, overdueOnly: false } }, parameters, [
     { sql: `document_id = ANY(ARRAY(SELECT document_id ${upcomingTasks}))`, isIndexed: true },
   ]);
-  return `WITH matches AS MATERIALIZED (${entryQuery})
+  return `WITH matches AS MATERIALIZED (${matchQuery})
     SELECT min(due_at) ${upcomingTasks} AND document_id IN (SELECT document_id FROM matches)`;
 }
 
-function buildCountColumns(search: Search, parameters: SqlParameters): string {
-  const queryConditions = buildQueryConditions(search, 'document', parameters);
-  const entryQuery = buildEntryQuery([...buildFilterConditions(search, parameters), ...queryConditions]);
-  const nextDueQuery = search.criteria.overdueOnly ? buildNextDueQuery(search, queryConditions, parameters) : 'NULL';
-  return `(SELECT count(*)::integer FROM (${entryQuery}) AS matches) AS "documentCount",
-    (${nextDueQuery})::timestamptz AS "nextDueAt"`;
-}
-
-/** Returns the exact number of results for each entry of `criteriaList`, in its order. */
-export async function countMatches(user: User, criteriaList: SearchCriteria[]): Promise<MatchCount[]> {
-  if (criteriaList.length === 0) {
-    return [];
-  }
-  const folderIds = await findReadableFolderIds(user);
+/** Returns the exact number of results. */
+export async function countMatches(user: User, criteria: SearchCriteria): Promise<MatchCount> {
+  const search = await prepareSearch(user, criteria);
   const parameters = new SqlParameters();
-  const queries = criteriaList.map((criteria, index) => {
-    const columns = buildCountColumns(prepareSearch(user, criteria, folderIds), parameters);
-    return `SELECT ${index} AS criteria_index, ${columns}`;
-  });
-  const sql = `${queries.join(' UNION ALL ')} ORDER BY criteria_index`;
-  return runSearchTransaction((transaction) => queryRows<MatchCount>(sql, parameters.values, transaction));
+  const nextDueQuery = criteria.overdueOnly ? buildNextDueQuery(search, parameters) : 'NULL';
+  const sql = `${buildReadableFoldersClause(search, parameters)}
+    SELECT count(*)::integer AS "documentCount", (${nextDueQuery})::timestamptz AS "nextDueAt"
+    FROM (${buildMatchQuery(search, parameters)}) AS counted_matches`;
+  const [matchCount] = await queryPreparedRows<MatchCount>(sql, parameters.values);
+  return matchCount as MatchCount;
 }

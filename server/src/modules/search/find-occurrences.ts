@@ -1,6 +1,6 @@
 import { findValues } from '../../text-processing/find-values.ts';
 import { findTokenRanges, tokenizeText, type TextRange } from '../../text-processing/tokenize-text.ts';
-import type { MatchingPage } from './find-best-pages.ts';
+import type { MatchingPage } from './best-page-query.ts';
 import type { QueryClause } from './parse-query.ts';
 
 export type ClauseOccurrence = TextRange & { clause: QueryClause };

@@ -1,43 +1,45 @@
+import type { SqlParameters } from '../../database/sql-parameters.ts';
 import type { User } from '../../models/user.ts';
 import { getDayEnd, getDayStart } from '../../text-processing/calendar-dates.ts';
 import { buildIdentifierKey } from '../search-index/index-format.ts';
-import { buildClauseConditions, buildKeyCondition, type EntryCondition } from './clause-conditions.ts';
+import {
+  buildClauseConditions,
+  buildFieldMatchCondition,
+  buildKeyCondition,
+  type EntryCondition,
+} from './clause-conditions.ts';
+import { findDateRange } from './find-date-range.ts';
 import { parseQuery } from './parse-query.ts';
+import { FULL_RANGE } from './plan-ranges.ts';
 import type { SearchCriteria } from './schemas.ts';
-import type { SqlParameters } from './sql-parameters.ts';
+import { getSearchStatistics } from './search-statistics.ts';
 
 /** In rank order. Each group's conditions also match the documents of the groups before it. */
 export const RANK_GROUPS = ['identifier', 'fields', 'document'] as const;
 export type RankGroup = (typeof RANK_GROUPS)[number];
 
-/** The index merges one list per folder. With more folders than this, checking each match is faster. */
-const MAX_INDEXED_FOLDER_COUNT = 256;
+export type Search = Awaited<ReturnType<typeof prepareSearch>>;
 
-export type Search = ReturnType<typeof prepareSearch>;
-
-export function prepareSearch(user: User, criteria: SearchCriteria, readableFolderIds: string[]) {
+export async function prepareSearch(user: User, criteria: SearchCriteria) {
+  const { query = '', from, to } = criteria;
   return {
+    user,
     criteria,
-    clauses: parseQuery(criteria.query ?? ''),
-    folderIds: readableFolderIds,
-    timeZone: user.environment.timeZone,
+    clauses: parseQuery(query),
+    range: from || to ? await findDateRange(from, to) : FULL_RANGE,
+    statistics: await getSearchStatistics(user),
     currentTime: new Date(),
   };
 }
 
-/** Returns the conditions of read access and of all criteria except the query. */
+/** Returns the conditions of all criteria except the query. */
 export function buildFilterConditions(search: Search, parameters: SqlParameters): EntryCondition[] {
   const { types, statuses, departmentIds, from, to, contractNumber, overdueOnly } = search.criteria;
+  const { timeZone } = search.user.environment;
   const conditions: EntryCondition[] = [];
   const addIndexedCondition = (sql: string) => conditions.push({ sql, isIndexed: true });
   const addRowCondition = (sql: string) => conditions.push({ sql, isIndexed: false });
 
-  if (search.folderIds.length <= MAX_INDEXED_FOLDER_COUNT) {
-    addIndexedCondition(`ARRAY[folder_id] && ${parameters.bindValue(search.folderIds)}::uuid[]`);
-  } else {
-    // Without coalesce, the planner estimates the selectivity of each folder, which takes longer than the statement.
-    addRowCondition(`coalesce(folder_id = ANY(${parameters.bindValue(search.folderIds)}::uuid[]), false)`);
-  }
   if (types?.length) {
     addIndexedCondition(`ARRAY[type] && ${parameters.bindValue(types)}::text[]`);
   }
@@ -48,10 +50,10 @@ export function buildFilterConditions(search: Search, parameters: SqlParameters)
     addIndexedCondition(`department_ids && ${parameters.bindValue(departmentIds)}::uuid[]`);
   }
   if (from) {
-    addRowCondition(`created_at >= ${parameters.bindValue(getDayStart(from, search.timeZone))}`);
+    addRowCondition(`created_at >= ${parameters.bindValue(getDayStart(from, timeZone))}`);
   }
   if (to) {
-    addRowCondition(`created_at <= ${parameters.bindValue(getDayEnd(to, search.timeZone))}`);
+    addRowCondition(`created_at <= ${parameters.bindValue(getDayEnd(to, timeZone))}`);
   }
   if (contractNumber) {
     conditions.push(buildKeyCondition([buildIdentifierKey('contract', contractNumber)], parameters));
@@ -61,6 +63,10 @@ export function buildFilterConditions(search: Search, parameters: SqlParameters)
       SELECT document_id FROM tasks WHERE state = 'open' AND due_at < ${parameters.bindValue(search.currentTime)}))`);
   }
   return conditions;
+}
+
+function buildIdentifierCondition(query: string, parameters: SqlParameters): EntryCondition {
+  return buildKeyCondition([buildIdentifierKey('id', query), buildIdentifierKey('contract', query)], parameters);
 }
 
 export function buildQueryConditions(search: Search, group: RankGroup, parameters: SqlParameters): EntryCondition[] {
@@ -73,7 +79,25 @@ export function buildQueryConditions(search: Search, group: RankGroup, parameter
     return [{ sql: 'false', isIndexed: true }];
   }
   if (group === 'identifier') {
-    return [buildKeyCondition([buildIdentifierKey('id', query), buildIdentifierKey('contract', query)], parameters)];
+    return [buildIdentifierCondition(query, parameters)];
   }
   return search.clauses.flatMap((clause) => buildClauseConditions(clause, group, parameters));
+}
+
+/** Returns the conditions that exclude the documents that a group before `group` has already returned. */
+export function buildPreviousGroupExclusions(
+  search: Search,
+  group: RankGroup,
+  parameters: SqlParameters,
+): EntryCondition[] {
+  const { clauses, criteria } = search;
+  if (group === 'identifier' || clauses.length === 0) {
+    return [];
+  }
+  if (group === 'fields') {
+    const { sql } = buildIdentifierCondition(criteria.query ?? '', parameters);
+    return [{ sql: `document_id NOT IN (SELECT document_id FROM search_entries WHERE ${sql})`, isIndexed: false }];
+  }
+  const fieldMatchConditions = clauses.map((clause) => buildFieldMatchCondition(clause, parameters));
+  return [{ sql: `NOT (${fieldMatchConditions.join(' AND ')})`, isIndexed: false }];
 }

@@ -1,22 +1,13 @@
-import type { InferAttributes } from 'sequelize';
-
-import type { DocumentType } from '../../models/document-type.ts';
-import type { Document } from '../../models/document.ts';
+import type { ListedDocumentType } from '../document-types/get-document-type.ts';
 import { serializeDocument } from '../documents/serialize-document.ts';
+import type { MatchingPage } from './best-page-query.ts';
 import { buildExcerpt, mergeRanges } from './build-excerpt.ts';
-import type { MatchingPage } from './find-best-pages.ts';
+import type { Match } from './find-matches.ts';
 import { countClauses, findFieldOccurrences, findPageOccurrences, type ClauseOccurrence } from './find-occurrences.ts';
 import type { QueryClause } from './parse-query.ts';
 import type { SearchResult } from './schemas.ts';
 
 type Snippet = SearchResult['snippet'];
-
-interface MatchedDocument {
-  document: InferAttributes<Document>;
-  documentType: DocumentType;
-  /** Undefined when the fields alone match the query. */
-  page: MatchingPage | undefined;
-}
 
 function buildPageSnippet(page: MatchingPage, clauses: QueryClause[]): Snippet {
   const { text, fileId, pageNumber, attachmentName } = page;
@@ -28,7 +19,8 @@ function buildPageSnippet(page: MatchingPage, clauses: QueryClause[]): Snippet {
 
 /** Quotes the field that matches the most clauses. The title is preferred, and is quoted whole. */
 function buildFieldSnippet(
-  { document, documentType }: MatchedDocument,
+  document: Match,
+  documentType: ListedDocumentType,
   clauses: QueryClause[],
   titleOccurrences: ClauseOccurrence[],
 ): Snippet {
@@ -52,11 +44,17 @@ function buildFieldSnippet(
   return snippet;
 }
 
-export function serializeSearchResult(match: MatchedDocument, clauses: QueryClause[]): SearchResult {
-  const titleOccurrences = findFieldOccurrences(match.document.title, clauses);
-  return {
-    ...serializeDocument(match.document, match.documentType),
+export function serializeSearchResult(
+  match: Match,
+  documentType: ListedDocumentType,
+  clauses: QueryClause[],
+): SearchResult {
+  const titleOccurrences = findFieldOccurrences(match.title, clauses);
+  // On Node 20, spreading the document into a new object takes as long as the rest of this function.
+  return Object.assign(serializeDocument(match, documentType), {
     titleHighlights: mergeRanges(titleOccurrences),
-    snippet: match.page ? buildPageSnippet(match.page, clauses) : buildFieldSnippet(match, clauses, titleOccurrences),
-  };
+    snippet: match.page
+      ? buildPageSnippet(match.page, clauses)
+      : buildFieldSnippet(match, documentType, clauses, titleOccurrences),
+  });
 }
