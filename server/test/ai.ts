@@ -6,7 +6,7 @@ import { createContractInProcess } from './factories.ts';
 import { runJobs } from './server.ts';
 
 /** Creates a contract whose extracted text is `pageTexts`, and returns it with the AI requests of `member`. */
-export async function createContractWithText(pageTexts = ['The warehouse opens in May.']) {
+export async function createAiFixture(pageTexts = ['The warehouse opens in May.']) {
   const organisation = await createContractInProcess({ file: { pageCount: pageTexts.length } });
   const documentId = organisation.document.id;
   const file = await DocumentFile.findOne({ where: { documentId } });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createContractWithText } from '../../../test/ai.ts';
+import { createAiFixture } from '../../../test/ai.ts';
 import { createClient } from '../../../test/client.ts';
 import { getDetail, patchDocument } from '../../../test/document-requests.ts';
 import { runJobs, testServer } from '../../../test/server.ts';
@@ -28,13 +28,13 @@ function listQueuedJobs() {
 
 describe('POST /ai/summary', () => {
   it('responds 202 while the summary is being generated', async () => {
-    const { requestSummary } = await createContractWithText();
+    const { requestSummary } = await createAiFixture();
 
     expect(await requestSummary()).toMatchObject({ status: 202, body: { state: 'queued' } });
   });
 
   it('gives another reader the stored summary', async () => {
-    const { generateSummary, legal, document } = await createContractWithText(['The warehouse opens in May.']);
+    const { generateSummary, legal, document } = await createAiFixture(['The warehouse opens in May.']);
     const { createdAt } = await generateSummary();
 
     const response = await (await createClient(legal)).post('/ai/summary').send({ documentId: document.id });
@@ -43,7 +43,7 @@ describe('POST /ai/summary', () => {
   });
 
   it('enqueues one job for simultaneous requests', async () => {
-    const { requestSummary } = await createContractWithText();
+    const { requestSummary } = await createAiFixture();
 
     await Promise.all(Array.from({ length: 6 }, () => requestSummary().expect(202)));
 
@@ -51,7 +51,7 @@ describe('POST /ai/summary', () => {
   });
 
   it('starts a new summary for a new version', async () => {
-    const { generateSummary, requestSummary, member, document } = await createContractWithText();
+    const { generateSummary, requestSummary, member, document } = await createAiFixture();
     await generateSummary();
 
     await patchDocument(member, document, { title: 'Renamed' });
@@ -63,20 +63,20 @@ describe('POST /ai/summary', () => {
     [200, { state: 'queued' }],
     [201, { code: 'document_too_long', details: { maxPageCount: 200 } }],
   ])('answers %i pages with %j', async (pageCount, expectedBody) => {
-    const { requestSummary } = await createContractWithText(Array(pageCount).fill('Text'));
+    const { requestSummary } = await createAiFixture(Array(pageCount).fill('Text'));
 
     expect((await requestSummary()).body).toMatchObject(expectedBody);
   });
 
   it('refuses a document without text', async () => {
-    const { requestSummary, file } = await createContractWithText();
+    const { requestSummary, file } = await createAiFixture();
     await file.update({ textExtractionStatus: 'unavailable', unavailableReason: 'no_text' });
 
     expect(await requestSummary()).toMatchObject({ status: 422, body: { code: 'document_has_no_text' } });
   });
 
   it('keeps a job queued while the text is pending', async () => {
-    const { generateSummary, file } = await createContractWithText();
+    const { generateSummary, file } = await createAiFixture();
     await file.update({ textExtractionStatus: 'pending' });
 
     expect(await generateSummary()).toMatchObject({ state: 'queued' });
@@ -88,7 +88,7 @@ describe('POST /ai/summary', () => {
     [{ textExtractionStatus: 'ready', pageCount: 201 }, { error: 'document_too_long' }],
     [{ textExtractionStatus: 'unavailable', unavailableReason: 'no_text' }, { error: 'document_has_no_text' }],
   ])('ends a waiting summary when extraction gives %j', async (fileChanges, expectedSummary) => {
-    const { requestSummary, getOverview, document, file } = await createContractWithText();
+    const { requestSummary, getOverview, document, file } = await createAiFixture();
     await file.update({ textExtractionStatus: 'pending' });
     await requestSummary();
 
@@ -99,7 +99,7 @@ describe('POST /ai/summary', () => {
   });
 
   it('hides a stored summary from a user who cannot read the document', async () => {
-    const { generateSummary, requestSummary, folder } = await createContractWithText();
+    const { generateSummary, requestSummary, folder } = await createAiFixture();
     await generateSummary();
 
     await folder.update({ allowedRoles: ['legal'] });
@@ -110,7 +110,7 @@ describe('POST /ai/summary', () => {
 
 describe('GET /ai/overview', () => {
   it("lists an action of the user's role", async () => {
-    const { createAction, getOverview } = await createContractWithText();
+    const { createAction, getOverview } = await createAiFixture();
     const { id } = await createAction();
 
     expect((await getOverview()).actions).toEqual([
@@ -124,7 +124,7 @@ describe('GET /ai/overview', () => {
     ['creates a draft in a read-only folder', { outputMode: 'new_document' }],
     ['proposes values for read-only fields', FIELD_EXTRACTION],
   ])('omits an action that %s', async (_description, actionOverrides) => {
-    const { createAction, getOverview, folder } = await createContractWithText();
+    const { createAction, getOverview, folder } = await createAiFixture();
     await folder.update({ writeRoles: [] });
     await createAction(actionOverrides);
 
@@ -132,7 +132,7 @@ describe('GET /ai/overview', () => {
   });
 
   it("omits another user's runs", async () => {
-    const { runAction, legal, document } = await createContractWithText();
+    const { runAction, legal, document } = await createAiFixture();
     await runAction();
 
     const response = await (await createClient(legal)).get('/ai/overview').query({ documentId: document.id });
@@ -143,7 +143,7 @@ describe('GET /ai/overview', () => {
 
 describe('POST /ai/run', () => {
   it('refuses an action of another role', async () => {
-    const { createAction, startRun } = await createContractWithText();
+    const { createAction, startRun } = await createAiFixture();
 
     const response = await startRun(await createAction({ allowedRoles: ['legal'] }));
 
@@ -151,7 +151,7 @@ describe('POST /ai/run', () => {
   });
 
   it('returns the unfinished run for a repeated request', async () => {
-    const { createAction, startRun, getOverview } = await createContractWithText();
+    const { createAction, startRun, getOverview } = await createAiFixture();
     const action = await createAction();
 
     await Promise.all([startRun(action), startRun(action)]);
@@ -160,13 +160,13 @@ describe('POST /ai/run', () => {
   });
 
   it('stores text output', async () => {
-    const { runAction } = await createContractWithText(['The ware-\nhouse opens\nin May.\n1']);
+    const { runAction } = await createAiFixture(['The ware-\nhouse opens\nin May.\n1']);
 
     expect(await runAction()).toMatchObject({ state: 'done', output: 'The warehouse opens in May.' });
   });
 
   it('proposes values without saving them', async () => {
-    const { runAction, document } = await createContractWithText(['Договір № K-118']);
+    const { runAction, document } = await createAiFixture(['Договір № K-118']);
 
     const { proposals } = await runAction(FIELD_EXTRACTION);
 
@@ -177,7 +177,7 @@ describe('POST /ai/run', () => {
   });
 
   it("creates a draft PDF with the output in the source's folder", async () => {
-    const { runAction, member, folder } = await createContractWithText(['Склад відкри-\nється у травні.']);
+    const { runAction, member, folder } = await createAiFixture(['Склад відкри-\nється у травні.']);
 
     const { createdDocumentId } = await runAction({ outputMode: 'new_document' });
 
@@ -189,7 +189,7 @@ describe('POST /ai/run', () => {
   });
 
   it('creates one draft when the job runs twice', async () => {
-    const { createAction, startRun, document, folder } = await createContractWithText();
+    const { createAction, startRun, document, folder } = await createAiFixture();
     await startRun(await createAction({ outputMode: 'new_document' }));
 
     await Promise.all([executeJob(document), executeJob(document)]);
@@ -202,7 +202,7 @@ describe('POST /ai/run', () => {
     ['the account is disabled', ({ member }) => member.update({ active: false }), 'document_read_forbidden'],
     ['the action is deleted', ({ action }) => action.destroy(), 'ai_action_unavailable'],
   ])('fails a queued run when %s', async (_description, applyChange, error) => {
-    const contract = await createContractWithText();
+    const contract = await createAiFixture();
     const action = await contract.createAction();
     await contract.startRun(action);
 
@@ -213,7 +213,7 @@ describe('POST /ai/run', () => {
   });
 
   it('fails a run after three interrupted attempts', async () => {
-    const { createAction, startRun, document } = await createContractWithText();
+    const { createAction, startRun, document } = await createAiFixture();
     await startRun(await createAction());
 
     await executeJob(document, 4);
@@ -222,7 +222,7 @@ describe('POST /ai/run', () => {
   });
 
   it('records an audit event without the output', async () => {
-    const { runAction, member } = await createContractWithText();
+    const { runAction, member } = await createAiFixture();
 
     await runAction();
 
@@ -233,14 +233,14 @@ describe('POST /ai/run', () => {
 
 describe('GET /ai/runs/:id', () => {
   it("responds 404 for another user's run", async () => {
-    const { runAction, legal } = await createContractWithText();
+    const { runAction, legal } = await createAiFixture();
     const { id } = await runAction();
 
     expect((await (await createClient(legal)).get(`/ai/runs/${id}`)).status).toBe(404);
   });
 
   it('responds 403 after the user loses access to the document', async () => {
-    const { runAction, client, folder } = await createContractWithText();
+    const { runAction, client, folder } = await createAiFixture();
     const { id } = await runAction();
 
     await folder.update({ allowedRoles: ['legal'] });
