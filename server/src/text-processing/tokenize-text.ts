@@ -77,11 +77,14 @@ function getDigitRunForms(run: string, text: string, { start }: TextRange): Word
 }
 
 /** Splits `text` into runs of letters and runs of digits. All other characters only separate tokens. */
-export function findTokenRanges(text: string): TextRange[] {
+export function findTokenRanges(text: string, maxTokenCount = Infinity): TextRange[] {
   const ranges: TextRange[] = [];
-  // `matchAll` would copy the pattern at each call.
-  for (let match = RUN_PATTERN.exec(text); match; match = RUN_PATTERN.exec(text)) {
+  // `matchAll` copies the pattern, which takes as long as tokenizing a title.
+  RUN_PATTERN.lastIndex = 0;
+  let match = RUN_PATTERN.exec(text);
+  while (match && ranges.length < maxTokenCount) {
     ranges.push({ start: match.index, end: RUN_PATTERN.lastIndex });
+    match = RUN_PATTERN.exec(text);
   }
   return ranges;
 }

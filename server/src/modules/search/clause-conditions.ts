@@ -25,6 +25,11 @@ export function buildKeyCondition(alternativeKeys: string[], parameters: SqlPara
   return { sql: `(field_keys || content_keys) && ${parameters.bindValue(alternativeKeys)}::text[]`, isIndexed: true };
 }
 
+/** The index reads a list only where the lists before it agree, so the rarest go first. Long terms tend to be rare. */
+function compareByRarity([leftKey = '']: string[], [rightKey = '']: string[]): number {
+  return rightKey.length - leftKey.length;
+}
+
 /** A matching document has at least one key of each returned list. For a clause of one term, that is sufficient. */
 function getRequiredKeyLists({ terms, valueTerm, prefixWords = [] }: QueryClause, scope: MatchScope): string[][] {
   const buildKeyLists = (keys: string[], prefixKeys: string[]) =>
@@ -37,9 +42,7 @@ function getRequiredKeyLists({ terms, valueTerm, prefixWords = [] }: QueryClause
       ];
     });
 
-  // The index reads a list only where the lists before it agree, so the rarest come first. Long terms tend to be rare.
-  const termLists = buildKeyLists(terms, prefixWords.map(buildPrefixKey));
-  termLists.sort(([leftKey = ''], [rightKey = '']) => rightKey.length - leftKey.length);
+  const termLists = buildKeyLists(terms, prefixWords.map(buildPrefixKey)).sort(compareByRarity);
   const pairLists = buildKeyLists(buildPairKeys(terms), buildPrefixPairKeys(prefixWords));
   return [...termLists.slice(0, 1), ...pairLists, ...termLists.slice(1)].slice(0, MAX_KEY_LIST_COUNT);
 }
@@ -76,11 +79,19 @@ export function buildSequenceCondition(columnName: string, clause: QueryClause, 
   return `(${conditions.join(' OR ')})`;
 }
 
+/** Returns the conditions that a document matches every clause. */
 export function buildClauseConditions(
-  clause: QueryClause,
+  clauses: QueryClause[],
   scope: MatchScope,
   parameters: SqlParameters,
 ): EntryCondition[] {
-  const keyConditions = getRequiredKeyLists(clause, scope).map((keys) => buildKeyCondition(keys, parameters));
-  return clause.terms.length > 1 ? [...keyConditions, buildPhraseCondition(clause, scope, parameters)] : keyConditions;
+  const keyLists = clauses
+    .map((clause) => getRequiredKeyLists(clause, scope))
+    .sort(([leftKeys = []], [rightKeys = []]) => compareByRarity(leftKeys, rightKeys))
+    .flat();
+  const phrases = clauses.filter(({ terms }) => terms.length > 1);
+  return [
+    ...keyLists.map((keys) => buildKeyCondition(keys, parameters)),
+    ...phrases.map((phrase) => buildPhraseCondition(phrase, scope, parameters)),
+  ];
 }

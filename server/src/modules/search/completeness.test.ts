@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { createClient } from '../../../test/client.ts';
 import { createDocumentType, createFolder, createOrganisation, createUser } from '../../../test/factories.ts';
 import { createContractWithText, fetchResultIds } from '../../../test/search.ts';
 import { queryRows } from '../../database/connection.ts';
 import { countMatches } from './count-matches.ts';
+import * as searchStatistics from './search-statistics.ts';
 
 const SEED = 118;
 
@@ -51,6 +52,12 @@ const searchArbitrary = fc.record({
   phrases: fc.array(createWordsArbitrary(1, 2), { maxLength: 2 }),
   lastWord: fc.option(fc.oneof(wordArbitrary, fc.constantFrom('до', 'дов', 'inv', ...CONTRACT_NUMBERS)), { freq: 3 }),
   limit: fc.integer({ min: 1, max: 12 }),
+  // Statistics select the ranges that are read, so arbitrary ones exercise every plan.
+  statistics: fc.record({
+    entryCount: fc.constantFrom(1, 3000, 100_000, 400_000, 800_000),
+    readableDocumentCount: fc.constantFrom(0, 4000, 80_000, 800_000),
+    readableFolderCount: fc.constantFrom(1, 40, 2000),
+  }),
   chips: fc.record({
     types: createOptionalArbitrary(fc.subarray(TYPES, { minLength: 1 })),
     statuses: createOptionalArbitrary(fc.subarray(STATUSES, { minLength: 1 })),
@@ -133,6 +140,8 @@ function scanDocuments(search) {
 describe('search completeness', () => {
   it('pages through exactly the documents of a naive scan, in rank order', async () => {
     const property = fc.asyncProperty(searchArbitrary, async (search) => {
+      vi.spyOn(searchStatistics, 'getSearchStatistics').mockResolvedValue(search.statistics);
+
       const resultIds = await fetchResultIds(clientsByRole[search.role], {
         ...buildCriteria(search),
         limit: search.limit,
@@ -146,6 +155,8 @@ describe('search completeness', () => {
 
   it('counts exactly the documents of a naive scan', async () => {
     const property = fc.asyncProperty(searchArbitrary, async (search) => {
+      vi.spyOn(searchStatistics, 'getSearchStatistics').mockResolvedValue(search.statistics);
+
       const { documentCount } = await countMatches(organisation[search.role], buildCriteria(search));
 
       expect(documentCount).toBe(scanDocuments(search).length);

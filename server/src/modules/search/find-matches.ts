@@ -21,8 +21,8 @@ interface ResultPosition {
   sequenceNumber: number;
 }
 
-/** `page` is null when the fields alone match the query. */
-export type Match = ResultPosition & ListedDocument & { page: MatchingPage | null };
+/** A match has no page when its fields alone match the query. */
+export type Match = ResultPosition & ListedDocument & (MatchingPage | { fileId: null });
 
 function buildGroupQuery(search: Search, group: RankGroup, range: SequenceRange, parameters: SqlParameters): string {
   const { criteria, statistics } = search;
@@ -32,9 +32,14 @@ function buildGroupQuery(search: Search, group: RankGroup, range: SequenceRange,
     ...buildPreviousGroupExclusions(search, group, parameters),
   ];
   const hasFewMatches = group === 'identifier' || criteria.contractNumber || criteria.overdueOnly;
-  const ranges = hasFewMatches ? [range] : planRanges(range, statistics);
+  const ranges = hasFewMatches ? [range] : planRanges(range, group, statistics);
   const entryQuery = buildEntryQuery({ conditions, ranges, isOrdered: true }, parameters);
   return `SELECT '${group}' AS rank_group, * FROM (${entryQuery}) AS group_entries`;
+}
+
+function buildPageQuery({ clauses }: Search, parameters: SqlParameters): string {
+  const textMatchId = "CASE WHEN rank_group = 'document' THEN matches.document_id END";
+  return clauses.length > 0 ? buildBestPageQuery(textMatchId, clauses, parameters) : 'SELECT NULL AS "fileId"';
 }
 
 /** Returns up to `limit` matches that follow the position `after`: by rank group, then newest first. */
@@ -46,16 +51,16 @@ export function findMatches(search: Search, after: ResultPosition | undefined, l
     const maximum = group === after?.group ? Math.min(range.maximum, after.sequenceNumber - 1) : range.maximum;
     return buildGroupQuery(search, group, { minimum: range.minimum, maximum }, parameters);
   });
-  const pageQuery = clauses.length > 0 ? buildBestPageQuery('matches.document_id', clauses, parameters) : 'NULL';
 
   // Access is decided by the document's own folder, not only by the copy in the index.
   const sql = `${buildReadableFoldersClause(search, parameters)}
-    SELECT rank_group AS "group", sequence_number AS "sequenceNumber", document.*,
-      CASE WHEN rank_group = 'document' THEN (${pageQuery}) END AS page
-    FROM (${groupQueries.join(' UNION ALL ')}) AS matches, LATERAL (
+    SELECT rank_group AS "group", sequence_number AS "sequenceNumber", document.*, page.*
+    FROM (${groupQueries.join(' UNION ALL ')}) AS matches
+    CROSS JOIN LATERAL (
       SELECT ${buildColumnList(Document, LISTED_DOCUMENT_ATTRIBUTES)} FROM documents
       WHERE id = matches.document_id AND ${FOLDER_IS_READABLE} OFFSET 0
     ) AS document
+    LEFT JOIN LATERAL (${buildPageQuery(search, parameters)}) AS page ON true
     LIMIT ${parameters.bindValue(limit)}`;
   return queryPreparedRows<Match>(sql, parameters.values);
 }

@@ -47,8 +47,10 @@ export function findFieldOccurrences(text: string, clauses: QueryClause[]): Clau
 
 /** Uses the stored terms, because stemming the pages again would take most of a search's time. */
 export function findPageOccurrences({ text, termSequence }: MatchingPage, clauses: QueryClause[]): ClauseOccurrence[] {
-  const forms = { ranges: findTokenRanges(text), terms: termSequence.trim().split(' '), words: [] };
-  return findOccurrences(text, forms, clauses);
+  const terms = termSequence.trim().split(' ');
+  const queryTerms = clauses.flatMap((clause) => clause.terms);
+  const relevantTokenCount = terms.findLastIndex((term) => queryTerms.includes(term)) + 1;
+  return findOccurrences(text, { ranges: findTokenRanges(text, relevantTokenCount), terms, words: [] }, clauses);
 }
 
 export function countClauses(occurrences: ClauseOccurrence[]): number {

@@ -1,5 +1,6 @@
 // A GIN index returns all of its matches in no useful order, so a common word would cost as much as the archive is
 // large. Instead, a search reads growing ranges of sequence numbers, newest first, until its page is full.
+import type { MatchScope } from './clause-conditions.ts';
 import type { SearchStatistics } from './search-statistics.ts';
 
 /** Both ends are inclusive. */
@@ -21,14 +22,14 @@ export const FULL_RANGE: SequenceRange = { minimum: 1, maximum: 2 ** 31 - 1 };
 const SMALL_BLOCK_SIZE = 512;
 const LARGE_BLOCK_SIZE = 16_384;
 
-/** The first range has about this many documents that the user reads. */
-const FIRST_RANGE_DOCUMENT_COUNT = 512;
-const RANGE_GROWTH_FACTOR = 4;
+/** The first range has about this many documents that the user reads. A word is in far more texts than fields. */
+const FIRST_RANGE_DOCUMENT_COUNTS: Record<MatchScope, number> = { fields: 400, document: 48 };
+const RANGE_GROWTH_FACTOR = 16;
 /** A query that ranges up to this size did not satisfy has few matches, so the rest is one range. */
 const MAX_RANGE_SIZE = 8 * LARGE_BLOCK_SIZE;
 
 /** The index merges one list per readable folder. In a smaller range, checking the folder of each match is faster. */
-const MIN_RANGE_SIZE_PER_FOLDER = 1024;
+const MIN_RANGE_SIZE_PER_FOLDER = 256;
 
 function selectBlockSize(rangeSize: number): number {
   return rangeSize < LARGE_BLOCK_SIZE / 2 ? SMALL_BLOCK_SIZE : LARGE_BLOCK_SIZE;
@@ -47,10 +48,13 @@ export function planSingleRange({ minimum, maximum }: SequenceRange, statistics:
 }
 
 /** Divides `range` into growing ranges, newest first. */
-export function planRanges(range: SequenceRange, statistics: SearchStatistics): RangePlan[] {
+export function planRanges(range: SequenceRange, scope: MatchScope, statistics: SearchStatistics): RangePlan[] {
   const { entryCount, readableDocumentCount } = statistics;
   const plans: RangePlan[] = [];
-  const firstRangeSize = FIRST_RANGE_DOCUMENT_COUNT * Math.max(1, entryCount / readableDocumentCount);
+  const firstRangeSize = Math.max(
+    SMALL_BLOCK_SIZE,
+    (FIRST_RANGE_DOCUMENT_COUNTS[scope] * entryCount) / readableDocumentCount,
+  );
   let { maximum } = range;
 
   for (let rangeSize = firstRangeSize; rangeSize <= MAX_RANGE_SIZE; rangeSize *= RANGE_GROWTH_FACTOR) {

@@ -81,7 +81,7 @@ export function buildQueryConditions(search: Search, group: RankGroup, parameter
   if (group === 'identifier') {
     return [buildIdentifierCondition(query, parameters)];
   }
-  return search.clauses.flatMap((clause) => buildClauseConditions(clause, group, parameters));
+  return buildClauseConditions(search.clauses, group, parameters);
 }
 
 /** Returns the conditions that exclude the documents that a group before `group` has already returned. */

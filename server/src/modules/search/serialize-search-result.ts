@@ -53,8 +53,8 @@ export function serializeSearchResult(
   // On Node 20, spreading the document into a new object takes as long as the rest of this function.
   return Object.assign(serializeDocument(match, documentType), {
     titleHighlights: mergeRanges(titleOccurrences),
-    snippet: match.page
-      ? buildPageSnippet(match.page, clauses)
+    snippet: match.fileId
+      ? buildPageSnippet(match, clauses)
       : buildFieldSnippet(match, documentType, clauses, titleOccurrences),
   });
 }

@@ -1,0 +1,49 @@
+import { describe, expect, it, vi } from 'vitest';
+
+import { queryRows } from './connection.ts';
+import { getReadPool, MAX_PREPARED_SQL_LENGTH, queryPreparedRows } from './read-pool.ts';
+
+async function getConnectionId() {
+  const [{ id }] = await queryPreparedRows('SELECT pg_backend_pid() AS id');
+  return id;
+}
+
+describe('queryPreparedRows', () => {
+  it('reuses one plan for a repeated statement', async () => {
+    const sql = 'SELECT $1::integer AS value';
+    await queryPreparedRows(sql, [1]);
+    await queryPreparedRows(sql, [2]);
+
+    const rows = await queryPreparedRows(
+      'SELECT generic_plans::integer FROM pg_prepared_statements WHERE statement = $1',
+      [sql],
+    );
+
+    expect(rows).toEqual([{ generic_plans: 2 }]);
+  });
+
+  it('replaces a connection whose statements exceed the length limit', async () => {
+    const initialConnectionId = await getConnectionId();
+
+    await queryPreparedRows('SELECT 1'.padEnd(MAX_PREPARED_SQL_LENGTH));
+
+    expect(await getConnectionId()).not.toBe(initialConnectionId);
+  });
+
+  it('replaces a connection that is terminated during a statement', async () => {
+    await expect(queryPreparedRows('SELECT pg_terminate_backend(pg_backend_pid())')).rejects.toThrow('terminat');
+
+    expect(await queryPreparedRows('SELECT 1 AS value')).toEqual([{ value: 1 }]);
+  });
+
+  it('replaces a connection that is terminated while idle', async () => {
+    await queryRows('SELECT pg_terminate_backend($id)', { id: await getConnectionId() });
+    await vi.waitUntil(() => getReadPool().totalCount === 0);
+
+    expect(await queryPreparedRows('SELECT 1 AS value')).toEqual([{ value: 1 }]);
+  });
+
+  it('refuses a write', async () => {
+    await expect(queryPreparedRows('DELETE FROM sessions')).rejects.toThrow('read-only');
+  });
+});
