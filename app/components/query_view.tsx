@@ -17,16 +17,21 @@ type Props<Data> = {
         /** True while `data` is the copy stored on the device. */
         isStored?: boolean;
         refetch: () => unknown;
+        isFetchNextPageError?: boolean;
+        fetchNextPage?: () => unknown;
     };
     children: (data: Data) => ReactNode;
 };
 
 /** Renders a query's loading, error and offline states, and calls `children` once there is data. */
-export function QueryView<Data>({query: {data, error, isFetching, isStored, refetch}, children}: Props<Data>) {
+export function QueryView<Data>({query, children}: Props<Data>) {
+    const {data, error, isFetching, isStored, refetch, isFetchNextPageError, fetchNextPage} = query;
     if (data !== undefined) {
+        // `refetch` requests only the pages that are already loaded.
+        const retryRequest = isFetchNextPageError && fetchNextPage ? fetchNextPage : refetch;
         return (
             <>
-                {error && !isFetching && <StaleDataBanner onRetry={refetch}/>}
+                {error && !isFetching && <StaleDataBanner onRetry={retryRequest}/>}
                 {isStored && isFetching && <SlowRefreshBanner/>}
                 {children(data)}
             </>

@@ -126,6 +126,22 @@ describe('SearchScreen', () => {
         expect(await screen.findByText('Could not load')).toBeOnTheScreen();
     });
 
+    it('should load the next page when its failed request is retried', async () => {
+        const replies = [
+            {...buildPage([TEXT_MATCH]), nextCursor: 'next'},
+            new ErrorReply(500, 'internal_error'),
+            buildPage([buildResult('Sublease')]),
+        ];
+        const {server} = await renderSearch(() => replies.shift());
+        typeQuery('lease');
+        fireEvent(await screen.findByTestId('search.results.list'), 'endReached');
+
+        fireEvent.press(await screen.findByText('Retry'));
+        await screen.findByText('Sublease');
+
+        expect(server.getRequests('GET /search').at(-1).query.cursor).toBe('next');
+    });
+
     it('should say that search needs a connection', async () => {
         const {store} = await renderSearch();
         typeQuery('lease');
