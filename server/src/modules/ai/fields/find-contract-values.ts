@@ -1,6 +1,7 @@
 import type { FieldValue } from '../../../contract/field-values.ts';
 import { parseNumber } from '../../../contract/value-parsers.ts';
 import { findValues } from '../../../text-processing/find-values.ts';
+import { joinAlternatives } from '../text/join-alternatives.ts';
 import type { Sentence } from '../text/split-sentences.ts';
 
 export interface ValueCandidate {
@@ -12,21 +13,41 @@ export interface ValueCandidate {
 const MAX_HEADING_LENGTH = 1000;
 const MAX_DATE_LINE_LENGTH = 120;
 
-const CONTRACT_NUMBER =
-  /(?:догов[іо]р|контракт|agreement|contract)\p{L}{0,3}(?<gap>(?:\s[\p{L}’'-]+){0,5}?)\s?(?:№|#|\bNo\b\.?|\bnumber\b):? ?(?<number>[\p{L}\d_][\p{L}\d_/.–-]{0,40})/giu;
+const CONTRACT_TITLE = /(?:догов[іо]р|контракт|agreement|contract)\p{L}{0,3}(?<gap>(?:\s[\p{L}’'-]+){0,5}?)/u;
+const NUMBER_WITH_SIGN = /\s?(?:№|#|\bNo\b\.?|\bnumber\b):? ?(?<number>[\p{L}\d_][\p{L}\d_/.–-]{0,40})/u;
+const CONTRACT_NUMBER = new RegExp(CONTRACT_TITLE.source + NUMBER_WITH_SIGN.source, 'giu');
 const OTHER_DOCUMENT =
   /додат|довірен|наказ|постанов|закон|протокол|ліценз|статут|annex|appendix|attorney|licen[cs]e no/i;
 const OTHER_NUMBER = /(^|\s)(до|за|згідно|відповідно|рахун\S+|to|under|for|invoice|order)(\s|$)/i;
 
 const SIGNING_CUE = /(dated|as of|(made|signed|concluded|entered into) (on|this)( the)?|укладено|підписано) [«"“]?$/i;
 /** What precedes the date of the document itself: a city, the title with its number, or a label. */
-const DATE_LINE_START =
-  /^((м\.|місто) ?[\p{L}’', -]+|\p{L}+,|(м\. [^,]+, )?((договір|контракт|рахунок|акт|№).* )?від|(contract )?date:?|дата( договору| укладення)?:?)? ?[«"“]?$/iu;
+const DATE_LABEL = joinAlternatives('u', [
+  /(м\.|місто) ?[\p{L}’', -]+/u,
+  /\p{L}+,/u,
+  /(м\. [^,]+, )?((договір|контракт|рахунок|акт|№).* )?від/,
+  /(contract )?date:?/,
+  /дата( договору| укладення)?:?/,
+]);
+const DATE_LINE_START = new RegExp(`^(${DATE_LABEL.source})? ?[«"“]?$`, 'iu');
 
 const CURRENCY = /грн|грив|євро|дол|UAH|USD|EUR|GBP|[$€£₴]/i;
 const CURRENCY_BEFORE_NUMBER = new RegExp(String.raw`(${CURRENCY.source})[.,)]*( з ПДВ)?:?\s*$`, 'i');
-const TOTAL_AMOUNT =
-  /(?:загальна (?:сума|вартість|ціна)|(?:сума|ціна|вартість) (?:\S+ )?договору|(?:[ув]сього|разом),? (?:до сплати|і?з ПДВ)|\btotal (?:contract )?(?:price|amount|value|due)|contract (?:price|value)|amount due|grand total|^total:)(?<gap>[^\d_]{0,100})(?<number>_+|\d+(?: \d{3}(?!\d))*(?:[.,]\d+)*)(?=(?<suffix>.{0,200}))/gi;
+const TOTAL_LABEL = joinAlternatives('', [
+  /загальна (?:сума|вартість|ціна)/,
+  /(?:сума|ціна|вартість) (?:\S+ )?договору/,
+  /(?:[ув]сього|разом),? (?:до сплати|і?з ПДВ)/,
+  /\btotal (?:contract )?(?:price|amount|value|due)/,
+  /contract (?:price|value)/,
+  /amount due/,
+  /grand total/,
+  /^total:/,
+]);
+const NUMBER_OR_BLANK = /_+|\d+(?: \d{3}(?!\d))*(?:[.,]\d+)*/;
+const TOTAL_AMOUNT = new RegExp(
+  String.raw`(?:${TOTAL_LABEL.source})(?<gap>[^\d_]{0,100})(?<number>${NUMBER_OR_BLANK.source})(?=(?<suffix>.{0,200}))`,
+  'gi',
+);
 const PARTIAL_AMOUNT =
   /без ПДВ|[ув] (т\. ?ч\.|тому числі)|^ ПДВ|штраф|пен[іяю]|аванс|перевищ|excl|before|penalt|liabil|exceed/i;
 const AMOUNT_SUFFIX_EXCLUSION = /^ ?(%|тис|млн|млрд|thousand|million|billion|[km]\b)|(без ПДВ|excluding VAT).*\d/i;

@@ -1,10 +1,16 @@
+import { joinAlternatives } from '../text/join-alternatives.ts';
 import type { Sentence } from '../text/split-sentences.ts';
 import type { ValueCandidate } from './find-contract-values.ts';
 
 const MAX_PREAMBLE_LENGTH = 2000;
 
-const UKRAINIAN_LEGAL_FORM =
-  /(?<!\p{L})(?:ТОВ|ТзОВ|ПрАТ|ПАТ|АТ|ПП|ДП|КП|КНП|товариство з обмеженою відповідальністю|(?:(?:приватне|публічне) )?акціонерне товариство|(?:приватне|державне|комунальне)(?: некомерційне)? підприємство)(?!\p{L})/iu;
+const LEGAL_FORM_NAME = joinAlternatives('', [
+  /ТОВ|ТзОВ|ПрАТ|ПАТ|АТ|ПП|ДП|КП|КНП/,
+  /товариство з обмеженою відповідальністю/,
+  /(?:(?:приватне|публічне) )?акціонерне товариство/,
+  /(?:приватне|державне|комунальне)(?: некомерційне)? підприємство/,
+]);
+const UKRAINIAN_LEGAL_FORM = new RegExp(String.raw`(?<!\p{L})(?:${LEGAL_FORM_NAME.source})(?!\p{L})`, 'iu');
 const ENGLISH_LEGAL_FORM =
   /\b(?:LLC|LLP|Ltd|Limited|Inc|Corp|Corporation|PLC|JSC|GmbH|AG|AB|AS|Oy|BV|B\.V\.|S\.A\.)(?!\w)/;
 const NAME_PATTERNS = [

@@ -1,4 +1,5 @@
 import { CONTRACT_TOPICS, type ContractTopic } from '../../../models/ai-run.ts';
+import { joinAlternatives } from '../text/join-alternatives.ts';
 import { splitWords, type Sentence } from '../text/split-sentences.ts';
 
 export type Clause = Sentence & { topic: ContractTopic };
@@ -33,8 +34,14 @@ const CUES_BY_TOPIC: Record<ContractTopic, TopicCues> = {
     supporting: [/уклали (цей|даний)|this (agreement|contract)/i, /далі|hereinafter|\(the /i],
   },
   subject: {
-    required:
-      /предметом (\S+ )?договору є|зобов.язується|бере на себе|(передає|надає|доручає), а|(shall|agrees to|undertakes to|will) (supply|deliver|provide|sell|perform|lease)|subject of this/i,
+    required: joinAlternatives('i', [
+      /предметом (\S+ )?договору є/,
+      /зобов.язується/,
+      /бере на себе/,
+      /(передає|надає|доручає), а/,
+      /(shall|agrees to|undertakes to|will) (supply|deliver|provide|sell|perform|lease)/,
+      /subject of this/,
+    ]),
     supporting: [
       /предметом (\S+ )?договору|subject of this/i,
       /постав[ик]|передати|надати|виконати|supply|deliver|provide|sell|perform/i,
@@ -44,8 +51,13 @@ const CUES_BY_TOPIC: Record<ContractTopic, TopicCues> = {
   },
   amount: {
     fact: MONEY,
-    required:
-      /загальна (сума|вартість|ціна)|(сума|ціна|вартість) (\S+ )?(договору|послуг|робіт)|орендна плата|total (\w+ )?(price|amount|value|fee|cost)|(contract|purchase) (price|value|sum)/i,
+    required: joinAlternatives('i', [
+      /загальна (сума|вартість|ціна)/,
+      /(сума|ціна|вартість) (\S+ )?(договору|послуг|робіт)/,
+      /орендна плата/,
+      /total (\w+ )?(price|amount|value|fee|cost)/,
+      /(contract|purchase) (price|value|sum)/,
+    ]),
     supporting: [MONEY, /загальна|total/i, /становить|складає| is | amounts to|shall be/i, /догов|agreement|contract/i],
   },
   payment: {
@@ -53,13 +65,26 @@ const CUES_BY_TOPIC: Record<ContractTopic, TopicCues> = {
     required: /оплат|розрахун|сплач|перерахов|\bpa(y|id)/i,
     supporting: [
       PAYMENT_DEADLINE,
-      /(оплата|розрахунки).{0,60}(здійсню|провод)|(покупець|замовник|орендар) (оплачує|сплачує|здійснює (перед)?оплату)|shall pay|payments? (is|are|shall)|payable/i,
+      joinAlternatives('i', [
+        /(оплата|розрахунки).{0,60}(здійсню|провод)/,
+        /(покупець|замовник|орендар) (оплачує|сплачує|здійснює (перед)?оплату)/,
+        /shall pay/,
+        /payments? (is|are|shall)/,
+        /payable/,
+      ]),
     ],
   },
   duration: {
     fact: END_OF_TERM,
-    required:
-      /(діє|чинний|дійсний) (до|по|протягом)|договір.{0,40} наб[иу]\S+ чинності|строк дії (\S+ )?договору( становить|:| [—–-])|укладено (строком )?на|(in (full )?(force|effect)|valid|continues?).{0,40} (until|through|for)|term of this \w+ (is|shall)|expires on/i,
+    required: joinAlternatives('i', [
+      /(діє|чинний|дійсний) (до|по|протягом)/,
+      /договір.{0,40} наб[иу]\S+ чинності/,
+      /строк дії (\S+ )?договору( становить|:| [—–-])/,
+      /укладено (строком )?на/,
+      /(in (full )?(force|effect)|valid|continues?).{0,40} (until|through|for)/,
+      /term of this \w+ (is|shall)/,
+      /expires on/,
+    ]),
     supporting: [
       END_OF_TERM,
       /договір|договору|agreement|contract/i,
