@@ -21,6 +21,10 @@ type Props = {
 
     /** Replaces the plain title. */
     title?: ReactNode;
+    truncatesTitle?: boolean;
+
+    /** Replaces the plain ID. */
+    displayId?: ReactNode;
     button?: ReactNode;
 
     /** Replaces opening Document detail. */
@@ -31,14 +35,22 @@ type Props = {
 };
 
 export const DocumentRow = memo(function DocumentRow(props: Props) {
-    const {document, isSelectable = false, showsDueTime, title = document.title, button, onOpen, children} = props;
+    const {document, isSelectable = false, showsDueTime, truncatesTitle, button, onOpen, children} = props;
+    const {title = document.title, displayId = document.displayId} = props;
     const intl = useIntl();
     const rowProps = useSelectableRow(document, isSelectable, onOpen);
 
+    const subtitle = (
+        <>
+            {`${document.typeName} · `}
+            {displayId}
+        </>
+    );
     return (
         <ListRow
             title={title}
-            subtitle={`${document.typeName} · ${document.displayId}`}
+            truncatesTitle={truncatesTitle}
+            subtitle={subtitle}
             leading={<IconTile icon='file-text-outline'/>}
             body={children}
             button={button}

@@ -11,7 +11,10 @@ import type {ReactNode} from 'react';
 
 type Props = {
     title: ReactNode;
-    subtitle?: string;
+
+    /** Limits the title to two lines. The default is true. */
+    truncatesTitle?: boolean;
+    subtitle?: ReactNode;
     leading: ReactNode;
     trailing?: ReactNode;
 
@@ -55,7 +58,7 @@ const useStyles = createStylesHook((theme) => ({
     details: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4, marginTop: 4},
 }));
 
-function PressableRow(props: Props) {
+function PressableRow({truncatesTitle = true, ...props}: Props) {
     const {title, subtitle, leading, trailing, button, body, children, isSelected, hasErrorEdge, ...rest} = props;
     const styles = useStyles();
 
@@ -80,7 +83,7 @@ function PressableRow(props: Props) {
                 <View style={styles.texts}>
                     <AppText
                         color='headerText'
-                        numberOfLines={2}
+                        numberOfLines={truncatesTitle ? 2 : undefined}
                     >
                         {title}
                     </AppText>

@@ -42,7 +42,7 @@ export function SearchResultRow({result, onOpen}: Props) {
     const intl = useIntl();
     const styles = useStyles();
     const navigation = useAppNavigation();
-    const {id: documentId, title, titleHighlights, snippet} = result;
+    const {id: documentId, displayId, title, titleHighlights, snippet} = result;
     const source = formatSnippetSource(intl, snippet);
 
     function openResult(page?: Snippet['page']) {
@@ -60,6 +60,12 @@ export function SearchResultRow({result, onOpen}: Props) {
             highlights={titleHighlights}
         />
     );
+    const highlightedId = (
+        <HighlightedText
+            text={displayId}
+            highlights={snippet.text === displayId ? snippet.highlights : []}
+        />
+    );
     const detailsButton = snippet.page && (
         <IconButton
             icon='information-outline'
@@ -72,6 +78,8 @@ export function SearchResultRow({result, onOpen}: Props) {
         <DocumentRow
             document={result}
             title={highlightedTitle}
+            truncatesTitle={titleHighlights.length === 0}
+            displayId={highlightedId}
             button={detailsButton}
             isSelectable={true}
             onOpen={() => openResult(snippet.page)}

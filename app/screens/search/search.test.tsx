@@ -64,6 +64,23 @@ describe('SearchScreen', () => {
         expect(await screen.findByTestId('search.highlight')).toHaveTextContent('penalties');
     });
 
+    it('should highlight a match in the ID', async () => {
+        const snippet = {text: 'DOC-2025-00412', highlights: [{start: 9, end: 14}]};
+        await renderSearch(buildPage([{...buildResult('Lease', snippet), displayId: snippet.text}]));
+
+        typeQuery('412');
+
+        expect(await screen.findByTestId('search.highlight')).toHaveTextContent('00412');
+    });
+
+    it('should not truncate a title that contains a match', async () => {
+        await renderSearch(buildPage([{...buildResult('Lease K-118'), titleHighlights: [{start: 6, end: 11}]}]));
+
+        typeQuery('k118');
+
+        expect(await screen.findByText('Lease K-118')).not.toHaveProp('numberOfLines', 2);
+    });
+
     it.each([
         ['Viewer', 'text', TEXT_MATCH, {documentId: 'Lease', fileId: 'file', pageNumber: 7}],
         ['DocumentDetail', 'title', buildResult('Lease'), {documentId: 'Lease'}],
