@@ -26,7 +26,7 @@ const useStyles = createStylesHook((theme) => ({
         padding: 32,
         backgroundColor: theme.background,
     },
-    text: {textAlign: 'center'},
+    text: {alignSelf: 'stretch', textAlign: 'center'},
     buttons: {gap: 8, marginTop: 8},
 }));
 

@@ -8,6 +8,7 @@ import {SecondaryText} from './secondary_text';
 
 type Props = {
     label: string;
+    maxLabelLineCount?: number;
     description?: string;
     icon?: IconName;
     role?: 'button' | 'radio' | 'checkbox';
@@ -32,8 +33,8 @@ const useStyles = createStylesHook((theme) => ({
 }));
 
 /** A row of a sheet or a picker: an action, a single choice or a multiple choice. */
-export function OptionRow(props: Props) {
-    const {label, description, icon, role = 'button', isChecked, isDestructive, onPress, testID} = props;
+export function OptionRow({label, maxLabelLineCount, ...props}: Props) {
+    const {description, icon, role = 'button', isChecked, isDestructive, onPress, testID} = props;
     const styles = useStyles();
 
     return (
@@ -51,7 +52,12 @@ export function OptionRow(props: Props) {
                 />
             )}
             <View style={styles.texts}>
-                <AppText color={isDestructive ? 'error' : 'text'}>{label}</AppText>
+                <AppText
+                    color={isDestructive ? 'error' : 'text'}
+                    numberOfLines={maxLabelLineCount}
+                >
+                    {label}
+                </AppText>
                 {description !== undefined && <SecondaryText>{description}</SecondaryText>}
             </View>
             {isChecked && (

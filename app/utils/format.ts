@@ -28,3 +28,9 @@ export function formatFieldValue(intl: IntlShape, dataType: FieldDefinition['dat
     }
     return dataType === 'date' ? formatCalendarDate(intl, value) : value;
 }
+
+/** Keeps the first `maxLength` code points of a longer `text` and appends an ellipsis. */
+export function truncateText(text: string, maxLength: number) {
+    const characters = [...text];
+    return characters.length > maxLength ? `${characters.slice(0, maxLength).join('')}…` : text;
+}

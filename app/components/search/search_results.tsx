@@ -8,6 +8,7 @@ import {useAppSelector} from '@hooks/store';
 import {defineMessages} from '@i18n/define_messages';
 import {searchMessages} from '@i18n/search_messages';
 import {selectIsOnline} from '@selectors/device';
+import {truncateText} from '@utils/format';
 
 import {EmptyState} from '../empty_state';
 import {QueryView} from '../query_view';
@@ -25,6 +26,8 @@ type Props = {
     onOpenResult?: () => void;
 };
 
+const MAX_QUOTED_QUERY_LENGTH = 32;
+
 const messages = defineMessages({
     offlineDescription: {id: 'search.offline.description', defaultMessage: 'Results will appear when you are connected again. Recently opened documents are in the Documents tab.'},
     emptyTitle: {id: 'search.empty.title', defaultMessage: 'No matching documents'},
@@ -40,10 +43,11 @@ const styles = StyleSheet.create({
 
 function NoResults({query}: {query: string | undefined}) {
     const intl = useIntl();
+    const quotedQuery = query && truncateText(query, MAX_QUOTED_QUERY_LENGTH);
     return (
         <EmptyState
             icon='magnify'
-            title={intl.formatMessage(query ? messages.emptyQueryTitle : messages.emptyTitle, {query})}
+            title={intl.formatMessage(query ? messages.emptyQueryTitle : messages.emptyTitle, {query: quotedQuery})}
             description={intl.formatMessage(query ? messages.emptyQueryDescription : messages.emptyDescription)}
         />
     );

@@ -132,6 +132,14 @@ describe('SearchScreen', () => {
         expect(await screen.findByText('No results for “lease”')).toBeOnTheScreen();
     });
 
+    it('should truncate a long query when nothing matches', async () => {
+        await renderSearch(buildPage());
+
+        typeQuery('supplementary agreement to the office lease');
+
+        expect(await screen.findByText('No results for “supplementary agreement to the o…”')).toBeOnTheScreen();
+    });
+
     it('should replace the previous results when the next search fails', async () => {
         const repliesByQuery = {lease: buildPage([TEXT_MATCH]), invoice: new ErrorReply(500, 'internal_error')};
         await renderSearch(({query}) => repliesByQuery[query.query]);
@@ -177,6 +185,15 @@ describe('SearchScreen', () => {
         fireEvent.press(await screen.findByText('lease'));
 
         expect(screen.getByTestId('search.query.input')).toHaveDisplayValue('lease');
+    });
+
+    it('should limit a recent query to one line', async () => {
+        await renderSearch();
+
+        submitQuery('lease');
+        typeQuery('');
+
+        expect(await screen.findByText('lease')).toHaveProp('numberOfLines', 1);
     });
 
     it('should clear recent queries at sign-out', async () => {

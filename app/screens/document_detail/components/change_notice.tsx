@@ -4,6 +4,7 @@ import {Button} from '@components/button';
 import {Notice} from '@components/notice';
 import {defineMessages} from '@i18n/define_messages';
 import {formatError} from '@i18n/error_messages';
+import {truncateText} from '@utils/format';
 
 import {formatEventDetails, formatEventTitle} from '../format_event';
 
@@ -22,11 +23,6 @@ const messages = defineMessages({
     acknowledge: {id: 'change_notice.acknowledge', defaultMessage: 'Continue with the new version'},
 });
 
-function truncateLine(line: string) {
-    const characters = [...line];
-    return characters.length > MAX_LINE_LENGTH ? `${characters.slice(0, MAX_LINE_LENGTH).join('')}…` : line;
-}
-
 /** Says what changed since the shown version, and takes the user's acknowledgement. */
 export function ChangeNotice({shownVersion: {unseenEvents, acknowledgeChange}}: Props) {
     const intl = useIntl();
@@ -34,7 +30,7 @@ export function ChangeNotice({shownVersion: {unseenEvents, acknowledgeChange}}: 
         `${formatEventTitle(intl, event)} · ${event.actorName}`,
         ...formatEventDetails(intl, event),
     ]);
-    const shownLines = lines.slice(0, MAX_LINE_COUNT).map(truncateLine);
+    const shownLines = lines.slice(0, MAX_LINE_COUNT).map((line) => truncateText(line, MAX_LINE_LENGTH));
     if (lines.length > MAX_LINE_COUNT) {
         shownLines.push(intl.formatMessage(messages.more));
     }

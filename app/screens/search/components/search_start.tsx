@@ -55,6 +55,7 @@ function RecentQueries({onSelectQuery}: Props) {
                         <OptionRow
                             icon='clock-outline'
                             label={query}
+                            maxLabelLineCount={1}
                             onPress={() => onSelectQuery(query)}
                         />
                     </View>
