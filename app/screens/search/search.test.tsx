@@ -152,19 +152,16 @@ describe('SearchScreen', () => {
     });
 
     it('should load the next page when its failed request is retried', async () => {
-        const replies = [
-            {...buildPage([TEXT_MATCH]), nextCursor: 'next'},
-            new ErrorReply(500, 'internal_error'),
-            buildPage([buildResult('Sublease')]),
-        ];
-        const {server} = await renderSearch(() => replies.shift());
+        const firstPage = {...buildPage([TEXT_MATCH]), nextCursor: 'next'};
+        const nextPageReplies = [new ErrorReply(500, 'internal_error'), buildPage([buildResult('Sublease')])];
+        const {server} = await renderSearch(({query}) => (query.cursor ? nextPageReplies.shift() : firstPage));
         typeQuery('lease');
         fireEvent(await screen.findByTestId('search.results.list'), 'endReached');
 
         fireEvent.press(await screen.findByText('Retry'));
         await screen.findByText('Sublease');
 
-        expect(server.getRequests('GET /search').at(-1).query.cursor).toBe('next');
+        expect(server.getRequests('GET /search').map(({query}) => query.cursor)).toEqual(['', 'next', 'next']);
     });
 
     it('should say that search needs a connection', async () => {
