@@ -155,8 +155,9 @@ describe('SearchScreen', () => {
         const firstPage = {...buildPage([TEXT_MATCH]), nextCursor: 'next'};
         const nextPageReplies = [new ErrorReply(500, 'internal_error'), buildPage([buildResult('Sublease')])];
         const {server} = await renderSearch(({query}) => (query.cursor ? nextPageReplies.shift() : firstPage));
+
+        // One row does not fill the list, so the next page is requested without a scroll.
         typeQuery('lease');
-        fireEvent(await screen.findByTestId('search.results.list'), 'endReached');
 
         fireEvent.press(await screen.findByText('Retry'));
         await screen.findByText('Sublease');
