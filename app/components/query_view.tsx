@@ -31,7 +31,12 @@ export function QueryView<Data>({query, children}: Props<Data>) {
         const retryRequest = isFetchNextPageError && fetchNextPage ? fetchNextPage : refetch;
         return (
             <>
-                {error && !isFetching && <StaleDataBanner onRetry={retryRequest}/>}
+                {error && !isFetching && (
+                    <StaleDataBanner
+                        isNextPage={isFetchNextPageError}
+                        onRetry={retryRequest}
+                    />
+                )}
                 {isStored && isFetching && <SlowRefreshBanner/>}
                 {children(data)}
             </>

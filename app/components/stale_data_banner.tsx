@@ -6,17 +6,25 @@ import {GUTTER} from '@constants/theme';
 import {createStylesHook} from '@context/theme';
 import {useAppSelector} from '@hooks/store';
 import {commonMessages} from '@i18n/common_messages';
+import {defineMessages} from '@i18n/define_messages';
 import {selectIsOnline} from '@selectors/device';
 
 import {AppText} from './app_text';
 import {Button} from './button';
 
 type Props = {
+    isNextPage?: boolean;
     onRetry: () => void;
 };
 
 /** A faster response replaces the stored data without a banner that would shift the content. */
 const SLOW_REFRESH_MS = 1_500;
+
+const messages = defineMessages({
+    refreshing: {id: 'stale_data.refreshing', defaultMessage: 'Refreshing… Showing saved data.'},
+    refreshFailed: {id: 'stale_data.text', defaultMessage: 'Could not refresh. Showing saved data.'},
+    nextPageFailed: {id: 'stale_data.next_page', defaultMessage: 'Could not load the rest of the list.'},
+});
 
 const useStyles = createStylesHook((theme) => ({
     banner: {flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, backgroundColor: theme.panel},
@@ -40,14 +48,14 @@ export function SlowRefreshBanner() {
                 size='small'
                 style={styles.text}
             >
-                {intl.formatMessage({id: 'stale_data.refreshing', defaultMessage: 'Refreshing… Showing saved data.'})}
+                {intl.formatMessage(messages.refreshing)}
             </AppText>
         </View>
     );
 }
 
-/** Reports a failed refresh of data that is still shown. Offline, the connection banner says that instead. */
-export function StaleDataBanner({onRetry}: Props) {
+/** Reports a failed refresh or next page of data that is still shown. Offline, the connection banner says that. */
+export function StaleDataBanner({isNextPage, onRetry}: Props) {
     const intl = useIntl();
     const styles = useStyles();
     const isOnline = useAppSelector(selectIsOnline);
@@ -58,7 +66,7 @@ export function StaleDataBanner({onRetry}: Props) {
                 size='small'
                 style={styles.text}
             >
-                {intl.formatMessage({id: 'stale_data.text', defaultMessage: 'Could not refresh. Showing saved data.'})}
+                {intl.formatMessage(isNextPage ? messages.nextPageFailed : messages.refreshFailed)}
             </AppText>
             <Button
                 label={intl.formatMessage(commonMessages.retry)}

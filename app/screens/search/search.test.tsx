@@ -151,6 +151,15 @@ describe('SearchScreen', () => {
         expect(await screen.findByText('Could not load')).toBeOnTheScreen();
     });
 
+    it('should say that the list is incomplete when the next page fails', async () => {
+        const firstPage = {...buildPage([TEXT_MATCH]), nextCursor: 'next'};
+        await renderSearch(({query}) => (query.cursor ? new ErrorReply(500, 'internal_error') : firstPage));
+
+        typeQuery('lease');
+
+        expect(await screen.findByText('Could not load the rest of the list.')).toBeOnTheScreen();
+    });
+
     it('should load the next page when its failed request is retried', async () => {
         const firstPage = {...buildPage([TEXT_MATCH]), nextCursor: 'next'};
         const nextPageReplies = [new ErrorReply(500, 'internal_error'), buildPage([buildResult('Sublease')])];
