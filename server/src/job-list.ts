@@ -6,6 +6,7 @@ import { recognizeTextJob } from './modules/documents/text-extraction/recognize-
 import { notificationJobs } from './modules/notifications/jobs.ts';
 import { deleteExpiredRowsJob } from './modules/retention/delete-expired-rows-job.ts';
 import { deleteOrphanedFilesJob } from './modules/retention/delete-orphaned-files-job.ts';
+import { rebuildSearchIndexJob } from './modules/search-index/rebuild-search-index.ts';
 import { reconciliationJobs } from './modules/tasks/reconciliation-jobs.ts';
 
 export const jobs: Job[] = [
@@ -15,6 +16,7 @@ export const jobs: Job[] = [
   aiRunJob,
   ...notificationJobs,
   ...reconciliationJobs,
+  rebuildSearchIndexJob,
   deleteExpiredRowsJob,
   deleteOrphanedFilesJob,
 ];

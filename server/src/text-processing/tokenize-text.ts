@@ -22,10 +22,12 @@ export type Token = TextRange & WordForms;
 /** Longer runs are truncated, because PostgreSQL limits the size of an index key. */
 const MAX_WORD_LENGTH = 64;
 const MIN_STEMMED_WORD_LENGTH = 3;
+/** A longer run beside a number is usually a word, as in Рахунок_118, and needs its stem. */
+const MAX_IDENTIFIER_PART_LENGTH = 3;
 const MAX_CACHED_WORD_COUNT = 100_000;
 
 /** A run of digits, or a run of letters with its apostrophes and line-end hyphens. Unicode classes ʼ as a letter. */
-const RUN_PATTERN = /\d+|(?!ʼ)\p{L}[\p{L}\p{M}]*(?:(?:['’‘`\u00ad]|-\n(?=\p{Ll}))[\p{L}\p{M}]+)*/gu;
+const RUN_PATTERN = /\d+|(?!ʼ)\p{L}[\p{L}\p{M}]*(?:(?:['’‘`´′\u00ad]|-\n(?=\p{Ll}))[\p{L}\p{M}]+)*/gu;
 
 const wordFormsCache = new Map<string, WordForms>();
 
@@ -64,6 +66,7 @@ function getLetterRunForms(run: string, text: string, { start, end }: TextRange)
   // Cyrillic ВМА-12 and Latin BMA-12 are one identifier, which the two stemmers would shorten differently.
   const isIdentifierPart =
     forms.word !== forms.term &&
+    forms.word.length <= MAX_IDENTIFIER_PART_LENGTH &&
     hasOnlyHomoglyphs(forms.word) &&
     (/\d\S?$/.test(text.slice(Math.max(0, start - 2), start)) || /^\S?\d/.test(text.slice(end, end + 2)));
   return isIdentifierPart ? { word: forms.word, term: forms.word } : forms;

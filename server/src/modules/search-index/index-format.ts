@@ -1,4 +1,4 @@
-// The stored format of the search index. A change to it, or to the tokenizer, needs `rebuildSearchIndex`.
+// The stored format of the search index. A change to it or to the tokenizer needs a migration that queues a rebuild.
 import type { Document } from '../../models/document.ts';
 import { getCalendarDate } from '../../text-processing/calendar-dates.ts';
 import { findValues } from '../../text-processing/find-values.ts';
@@ -75,16 +75,27 @@ function buildPrefixKeys(word: string): string[] {
   return Array.from({ length: word.length }, (_, index) => buildPrefixKey(word.slice(0, index + 1)));
 }
 
+/** Returns 412 for DOC-2025-00412. */
+function getSerialNumber(displayId: string): string {
+  return displayId.replace(/^.*-0*/, '');
+}
+
+/** A prefix matches only one notation, so this adds the others that people type: 412 and 01.03.2025. */
+function listFieldTexts({ title, displayId, metadata }: IndexedFields): string[] {
+  const values = Object.values(metadata).map(String).sort();
+  const dates = values.filter((value) => /^\d{4}-\d\d-\d\d$/.test(value));
+  const dottedDates = dates.map((date) => date.split('-').reverse().join('.'));
+  return [title, displayId, getSerialNumber(displayId), ...values, ...dottedDates];
+}
+
 function buildIdentifierKeys({ displayId, metadata: { contractNumber } }: IndexedFields): string[] {
-  const serialNumber = displayId.slice(displayId.lastIndexOf('-') + 1);
-  const keys = [buildIdentifierKey('id', displayId), buildIdentifierKey('id', serialNumber)];
+  const keys = [buildIdentifierKey('id', displayId), buildIdentifierKey('id', getSerialNumber(displayId))];
   return contractNumber === undefined ? keys : [...keys, buildIdentifierKey('contract', String(contractNumber))];
 }
 
 /** Returns the `field_` columns of the document's row in `search_entries`. */
 export function analyzeFields(document: IndexedFields, timeZone: string) {
-  const fields = [document.title, document.displayId, ...Object.values(document.metadata).map(String).sort()];
-  const analyses = fields.map(analyzeText);
+  const analyses = listFieldTexts(document).map(analyzeText);
   const keys = [
     ...analyses.flatMap((analysis) => analysis.keys).map(buildFieldKey),
     ...analyses.flatMap((analysis) => analysis.words).flatMap(buildPrefixKeys),

@@ -2,6 +2,7 @@ import pMap from 'p-map';
 import { Op, type Transaction } from 'sequelize';
 
 import { executeScript, runTransaction } from '../../database/connection.ts';
+import { enqueueJob, type Job } from '../../jobs/job.ts';
 import { Document } from '../../models/document.ts';
 import { indexDocument } from './index-document.ts';
 import { reindexDocumentFiles } from './index-file-pages.ts';
@@ -53,3 +54,22 @@ export async function rebuildSearchIndex(onProgress?: ProgressListener): Promise
   } while (documentIds.length === BATCH_SIZE);
   return indexedCount;
 }
+
+/** A migration queues this after a change of the index format. Each run takes one batch and queues the next. */
+export const rebuildSearchIndexJob: Job<{ previousId?: string }> = {
+  name: 'rebuild-search-index',
+  async run({ previousId }, _context, _attemptNumber, shutdownSignal) {
+    let lastIndexedId: string | undefined;
+    for (const documentId of await findNextDocumentIds(previousId)) {
+      await runTransaction((transaction) => reindexDocument(documentId, transaction));
+      lastIndexedId = documentId;
+      if (shutdownSignal.aborted) {
+        break;
+      }
+    }
+    if (lastIndexedId) {
+      const payload = { previousId: lastIndexedId };
+      await runTransaction((transaction) => enqueueJob(rebuildSearchIndexJob, { payload }, transaction));
+    }
+  },
+};

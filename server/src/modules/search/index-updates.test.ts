@@ -4,7 +4,8 @@ import { createClient, postTaskAction } from '../../../test/client.ts';
 import { createFolder, createOrganisation, createUser } from '../../../test/factories.ts';
 import { runJobs } from '../../../test/server.ts';
 import { addFilePages, createContractWithText, fetchResultIds, getMainFile } from '../../../test/search.ts';
-import { executeScript, queryRows } from '../../database/connection.ts';
+import { executeScript, queryRows, runTransaction } from '../../database/connection.ts';
+import { up as migrateIndexFormat } from '../../database/migrations/120-rebuild-search-index.ts';
 import { Document } from '../../models/document.ts';
 import { rebuildSearchIndex } from '../search-index/rebuild-search-index.ts';
 
@@ -123,6 +124,19 @@ describe('search with outdated statistics', () => {
     await organisation.folder.update({ allowedRoles: ['legal'] });
 
     expect(await fetchResultIds(client, { query: 'lease' })).toEqual([]);
+  });
+});
+
+describe('migration of the index format', () => {
+  it('stems a word that the previous format stored unstemmed', async () => {
+    const { id } = await createContractWithText(organisation, { pages: ['Рахунок№118'] });
+    await queryRows("UPDATE search_entries SET content_keys = '{paxyhok,118}' WHERE document_id = $id", { id });
+    await queryRows("UPDATE search_pages SET terms = ' paxyhok 118 ' WHERE document_id = $id", { id });
+
+    await runTransaction(migrateIndexFormat);
+    await runJobs();
+
+    expect(await fetchResultIds(client, { query: 'рахунків' })).toEqual([id]);
   });
 });
 
