@@ -34,6 +34,7 @@ const messages = defineMessages({
     preceding_item_discarded: {id: 'error.preceding_item_discarded', defaultMessage: 'You discarded the change that came before this. Retry sends it without that change.'},
     request_timeout: {id: 'error.request_timeout', defaultMessage: 'The server took too long to answer.'},
     request_too_large: {id: 'error.request_too_large', defaultMessage: 'This is larger than the server accepts.'},
+    search_timeout: {id: 'error.search_timeout', defaultMessage: 'This search takes too long. Add a less common word or a condition.'},
     sign_in_code_invalid: {id: 'error.sign_in_code_invalid', defaultMessage: 'This code is wrong or has expired.'},
     sso_account_not_found: {id: 'error.sso_account_not_found', defaultMessage: 'This email has no account in Paraph. Contact your administrator.'},
     sso_denied: {id: 'error.sso_denied', defaultMessage: 'The sign-in was cancelled or not allowed.'},

@@ -48,6 +48,7 @@ export const STATUS_BY_ERROR_CODE = {
   participant_cannot_read: 422,
   reference_not_found: 422,
   preview_unavailable: 422,
+  search_timeout: 422,
   sign_in_code_invalid: 422,
   sso_failed: 422,
   supplement_empty: 422,

@@ -6,6 +6,7 @@ import {useCriteriaSummary} from '@hooks/use_criteria_labels';
 import {AppText} from '../app_text';
 import {IconTile} from '../icon_tile';
 import {ListRow} from '../list_row';
+import {SecondaryText} from '../secondary_text';
 
 import type {SavedFilter} from '@typings/api';
 import type {ReactNode} from 'react';
@@ -20,7 +21,7 @@ export function FilterRow({filter, button}: Props) {
     const navigation = useAppNavigation();
     const summary = useCriteriaSummary(filter.criteria);
 
-    const count = (
+    const count = filter.documentCount !== null && (
         <AppText
             color='secondaryText'
             isBold={true}
@@ -38,6 +39,10 @@ export function FilterRow({filter, button}: Props) {
             button={button}
             onPress={() => navigation.navigate('FilterResults', {filterId: filter.id})}
             testID='filter.row'
-        />
+        >
+            {filter.documentCount === null && (
+                <SecondaryText>{intl.formatMessage({id: 'filters.not_counted', defaultMessage: 'Not counted'})}</SecondaryText>
+            )}
+        </ListRow>
     );
 }

@@ -36,6 +36,12 @@ describe('FiltersScreen', () => {
         expect(await screen.findByText('lease · Overdue only')).toBeOnTheScreen();
     });
 
+    it('should say that a filter was not counted', async () => {
+        await renderFilters([{...FILTER, documentCount: null}]);
+
+        expect(await screen.findByText('Not counted')).toBeOnTheScreen();
+    });
+
     it('should remove a filter after its deletion is confirmed', async () => {
         await renderFilters([FILTER], []);
 

@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { queryRows } from './connection.ts';
+import { queryRows, runTransaction } from './connection.ts';
 import { getReadPool, MAX_PREPARED_SQL_LENGTH, queryPreparedRows } from './read-pool.ts';
 
 async function getConnectionId() {
@@ -41,6 +41,22 @@ describe('queryPreparedRows', () => {
     await vi.waitUntil(() => getReadPool().totalCount === 0);
 
     expect(await queryPreparedRows('SELECT 1 AS value')).toEqual([{ value: 1 }]);
+  });
+
+  it('answers a lookup while more searches and counts are blocked than the pool has connections', async () => {
+    const blockedReads = [];
+
+    const rows = await runTransaction(async (transaction) => {
+      await queryRows('SELECT pg_advisory_xact_lock(1)', {}, transaction);
+      for (const kind of Array(10).fill(['search', 'count']).flat()) {
+        blockedReads.push(queryPreparedRows('SELECT pg_advisory_xact_lock(1)', [], kind));
+      }
+      await vi.waitUntil(() => getReadPool().idleCount === 0);
+      return queryPreparedRows('SELECT 1 AS value');
+    });
+
+    expect(rows).toEqual([{ value: 1 }]);
+    await Promise.all(blockedReads);
   });
 
   it('refuses a write', async () => {

@@ -1,10 +1,11 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createClient, postTaskAction } from '../../../test/client.ts';
 import { createContract, createOrganisation, createUser } from '../../../test/factories.ts';
 import { MAX_SAVED_FILTER_COUNT, MAX_SEARCH_QUERY_LENGTH } from '../../contract/limits.ts';
 import { SavedFilter } from '../../models/saved-filter.ts';
 import { Task } from '../../models/task.ts';
+import * as matchCounting from '../search/count-matches.ts';
 
 let organisation;
 let client;
@@ -42,6 +43,16 @@ describe('saved filters', () => {
     await SavedFilter.bulkCreate(Array.from({ length: MAX_SAVED_FILTER_COUNT }, () => row));
 
     expect(await fetchFilters()).toHaveLength(MAX_SAVED_FILTER_COUNT);
+  });
+
+  it('lists a filter without its count when counting exceeds the timeout', async () => {
+    await postFilter({}, 'A');
+    await postFilter({}, 'B');
+    vi.spyOn(matchCounting, 'countMatches').mockReturnValueOnce(new Promise(() => undefined));
+    const shortTimeout = AbortSignal.timeout(100);
+    vi.spyOn(AbortSignal, 'timeout').mockReturnValue(shortTimeout);
+
+    expect(await fetchFilters()).toMatchObject([{ name: 'A', documentCount: null }, { name: 'B' }]);
   });
 
   it('keeps the criteria of a renamed filter', async () => {

@@ -17,7 +17,10 @@ export const savedFilterSchema = z
     ownerId: z.uuid(),
     name: z.string(),
     criteria: searchCriteriaSchema,
-    documentCount: z.int(),
+    documentCount: z
+      .int()
+      .nullable()
+      .meta({ description: 'The exact count, or null when counting takes over 10 seconds' }),
     nextDueAt: z.iso
       .datetime()
       .nullable()

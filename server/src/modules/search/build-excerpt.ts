@@ -45,9 +45,9 @@ function getExcerptRange(text: string, anchor: TextRange): TextRange {
   return { start, end };
 }
 
-/** Returns a one-line excerpt of `text` with the offsets of the occurrences in it. */
-export function buildExcerpt(text: string, occurrences: ClauseOccurrence[]) {
-  const { start, end } = getExcerptRange(text, selectAnchor(occurrences));
+/** Returns a one-line excerpt of `text` around one of `anchors`, with the offsets of the occurrences in it. */
+export function buildExcerpt(text: string, occurrences: ClauseOccurrence[], anchors = occurrences) {
+  const { start, end } = getExcerptRange(text, selectAnchor(anchors));
   const formatUpTo = (offset: number) => (start > 0 ? '…' : '') + text.slice(start, offset).replace(/\s+/g, ' ');
 
   return {

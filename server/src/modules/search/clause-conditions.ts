@@ -38,16 +38,21 @@ function getRequiredKeyLists({ terms, valueTerm, prefixWords = [] }: QueryClause
       return [
         ...contentKeys.map(buildFieldKey),
         ...(scope === 'document' ? contentKeys : []),
-        ...(index === keys.length - 1 ? prefixKeys.slice(-1) : []),
+        ...prefixKeys.slice(index, index + 1),
       ];
     });
 
   const termLists = buildKeyLists(terms, prefixWords.map(buildPrefixKey)).sort(compareByRarity);
   const pairLists = buildKeyLists(buildPairKeys(terms), buildPrefixPairKeys(prefixWords));
-  return [...termLists.slice(0, 1), ...pairLists, ...termLists.slice(1)].slice(0, MAX_KEY_LIST_COUNT);
+  const keyLists = [...termLists.slice(0, 1), ...pairLists, ...termLists.slice(1)];
+  const distinctKeyLists = new Map(keyLists.map((keys) => [keys.join(), keys])).values();
+  return [...distinctKeyLists].slice(0, MAX_KEY_LIST_COUNT);
 }
 
-/** Returns the SQL condition that the fields match the clause. Unlike the keys, their text is stored in the row. */
+/**
+ * Returns the SQL condition that the fields match the clause. Unlike the keys, their text is stored in the row.
+ * It must select the same rows as `buildClauseConditions` for `fields`, or a match would be in no rank group.
+ */
 export function buildFieldMatchCondition(clause: QueryClause, parameters: SqlParameters): string {
   const alternatives = [buildSequenceCondition('field_terms', clause, parameters)];
   if (clause.prefixWords) {

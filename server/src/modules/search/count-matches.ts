@@ -5,7 +5,13 @@ import type { EntryCondition } from './clause-conditions.ts';
 import { buildEntryQuery, buildReadableFoldersClause } from './entry-query.ts';
 import { planSingleRange } from './plan-ranges.ts';
 import type { SearchCriteria } from './schemas.ts';
-import { buildFilterConditions, buildQueryConditions, prepareSearch, type Search } from './search-conditions.ts';
+import {
+  buildFilterConditions,
+  buildQueryConditions,
+  IS_IN_PROCESS,
+  prepareSearch,
+  type Search,
+} from './search-conditions.ts';
 
 interface MatchCount {
   documentCount: number;
@@ -25,12 +31,12 @@ function buildMatchQuery(search: Search, parameters: SqlParameters, extraConditi
 
 /** Selects the next due time among the documents that match all criteria except `overdueOnly`. */
 function buildNextDueQuery(search: Search, parameters: SqlParameters): string {
-  const upcomingTasks = `FROM tasks WHERE state = 'open' AND due_at >= ${parameters.bindValue(search.currentTime)}`;
-  const matchQuery = buildMatchQuery({ ...search, criteria: { ...search.criteria, overdueOnly: false } }, parameters, [
-    { sql: `document_id = ANY(ARRAY(SELECT document_id ${upcomingTasks}))`, isIndexed: true },
-  ]);
-  return `WITH matches AS MATERIALIZED (${matchQuery})
-    SELECT min(due_at) ${upcomingTasks} AND document_id IN (SELECT document_id FROM matches)`;
+  const criteria = { ...search.criteria, overdueOnly: false };
+  const matchQuery = buildMatchQuery({ ...search, criteria }, parameters, [IS_IN_PROCESS]);
+  return `
+    SELECT min(due_at) FROM tasks
+    WHERE state = 'open' AND due_at >= ${parameters.bindValue(search.currentTime)}
+      AND (document_id IN (SELECT document_id FROM (${matchQuery}) AS matches)) IS TRUE`;
 }
 
 /** Returns the exact number of results. */
@@ -41,6 +47,6 @@ export async function countMatches(user: User, criteria: SearchCriteria): Promis
   const sql = `${buildReadableFoldersClause(search, parameters)}
     SELECT count(*)::integer AS "documentCount", (${nextDueQuery})::timestamptz AS "nextDueAt"
     FROM (${buildMatchQuery(search, parameters)}) AS counted_matches`;
-  const [matchCount] = await queryPreparedRows<MatchCount>(sql, parameters.values);
+  const [matchCount] = await queryPreparedRows<MatchCount>(sql, parameters.values, 'count');
   return matchCount as MatchCount;
 }

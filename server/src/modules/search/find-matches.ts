@@ -31,7 +31,7 @@ function buildGroupQuery(search: Search, group: RankGroup, range: SequenceRange,
     ...buildFilterConditions(search, parameters),
     ...buildPreviousGroupExclusions(search, group, parameters),
   ];
-  const hasFewMatches = group === 'identifier' || criteria.contractNumber || criteria.overdueOnly;
+  const hasFewMatches = group === 'identifier' || criteria.contractNumber;
   const ranges = hasFewMatches ? [range] : planRanges(range, group, statistics);
   const entryQuery = buildEntryQuery({ conditions, ranges, isOrdered: true }, parameters);
   return `SELECT '${group}' AS rank_group, * FROM (${entryQuery}) AS group_entries`;
@@ -52,6 +52,7 @@ export function findMatches(search: Search, after: ResultPosition | undefined, l
     return buildGroupQuery(search, group, { minimum: range.minimum, maximum }, parameters);
   });
 
+  // The rows arrive in order, as `buildEntryQuery` explains. An ORDER BY here would read every match.
   // Access is decided by the document's own folder, not only by the copy in the index.
   const sql = `${buildReadableFoldersClause(search, parameters)}
     SELECT rank_group AS "group", sequence_number AS "sequenceNumber", document.*, page.*
@@ -62,5 +63,5 @@ export function findMatches(search: Search, after: ResultPosition | undefined, l
     ) AS document
     LEFT JOIN LATERAL (${buildPageQuery(search, parameters)}) AS page ON true
     LIMIT ${parameters.bindValue(limit)}`;
-  return queryPreparedRows<Match>(sql, parameters.values);
+  return queryPreparedRows<Match>(sql, parameters.values, 'search');
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createClient } from '../../../test/client.ts';
 import { createOrganisation } from '../../../test/factories.ts';
@@ -12,7 +12,7 @@ import {
   getMainFile,
 } from '../../../test/search.ts';
 import { DocumentFile } from '../../models/document-file.ts';
-import { queryRows } from '../../database/connection.ts';
+import { queryRows, runTransaction } from '../../database/connection.ts';
 
 let organisation;
 let client;
@@ -37,6 +37,10 @@ describe('query matching', () => {
     ['1000.2', '1 000,20'],
     ['1 000,20 грн', '1000,2'],
     ['12 500,00', '12500'],
+    ['від 01.03.2025 року', '01.03.2025р.'],
+    ['2025-03-01', '01.03.25'],
+    ['Рахунок_118', 'рахунків'],
+    ['Сума:1000', 'сума'],
     ['строків дії договору', '"строк дії договору"'],
     ['ТОВ «Дніпро Агро»', '«Дніпро Агро»'],
   ])('finds %s by %s in a title and in the text', async (text, query) => {
@@ -54,26 +58,36 @@ describe('query matching', () => {
     ['K-5, page 118', 'K-118'],
     ['дії строк', '"строк дії"'],
     ['оренда', 'оренда складу'],
+    ['500 штук', '"500 грн"'],
   ])('does not find %s by %s', async (text, query) => {
     await createDocument({ title: text, pages: [text] });
 
     expect(await fetchResultIds(client, { query })).toEqual([]);
   });
 
-  it.each(['00412', '412', 'DOC-2025-004', 'doc-2025-00412'])('finds DOC-2025-00412 by %s', async (query) => {
+  it.each(['00412', '412', '41', 'DOC-2025-004', 'doc-2025-00412'])('finds DOC-2025-00412 by %s', async (query) => {
     await queryRows('INSERT INTO display_id_counters VALUES ($id, 2025, 411)', { id: organisation.environment.id });
     const document = await createDocument({ createdAt: new Date('2025-06-01') });
 
     expect(await fetchResultIds(client, { query })).toEqual([document.id]);
   });
 
-  it.each(['01.03.2025', '1000,20', 'нафт'])('finds metadata by %s', async (query) => {
-    const document = await createDocument({
-      metadata: { signedOn: '2025-03-01', amount: 1000.2, counterparty: 'Нафтогаз' },
-    });
+  it('finds a title whose separators differ from those of the query', async () => {
+    const document = await createDocument({ title: 'Акт_01_03_2025' });
 
-    expect(await fetchResultIds(client, { query })).toEqual([document.id]);
+    expect(await fetchResultIds(client, { query: '01.03.2025' })).toEqual([document.id]);
   });
+
+  it.each(['01.03.2025', '01.03.20', '1 березня 2025 року', '1000,20', '1 000,20 грн', 'нафт'])(
+    'finds metadata by %s',
+    async (query) => {
+      const document = await createDocument({
+        metadata: { signedOn: '2025-03-01', amount: 1000.2, counterparty: 'Нафтогаз' },
+      });
+
+      expect(await fetchResultIds(client, { query })).toEqual([document.id]);
+    },
+  );
 
   it("finds the creation date in the environment's time zone", async () => {
     const document = await createDocument({ createdAt: new Date('2025-02-28T22:30:00Z') });
@@ -120,6 +134,22 @@ describe('snippets', () => {
     const [{ snippet }] = await fetchAllResults(client, { query: 'штраф пеня' });
 
     expect(snippet.page.pageNumber).toBe(2);
+  });
+
+  it('quotes the page of the word that the title lacks', async () => {
+    await createDocument({ title: 'Договір оренди', pages: ['Договір оренди', 'Інше', 'Штраф'] });
+
+    const [{ snippet }] = await fetchAllResults(client, { query: 'договір оренди штраф' });
+
+    expect(snippet.page.pageNumber).toBe(3);
+  });
+
+  it('quotes the part of a page with the word that the title lacks', async () => {
+    await createDocument({ title: 'Договір оренди', pages: [`Договір оренди. ${'Інше '.repeat(60)}Штраф`] });
+
+    const [{ snippet }] = await fetchAllResults(client, { query: 'договір оренди штраф' });
+
+    expect(getHighlightedTexts(snippet)).toEqual(['Штраф']);
   });
 
   it('names the matching metadata field', async () => {
@@ -179,4 +209,19 @@ describe('unusual input', () => {
 
     expect(response.status).toBe(422);
   });
+});
+
+it('responds with search_timeout when PostgreSQL cancels the statement', async () => {
+  const cancelBlockedStatements = `
+    SELECT pg_cancel_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+
+  const [response] = await runTransaction(async (transaction) => {
+    await queryRows('LOCK search_entries', {}, transaction);
+    return Promise.all([
+      client.get('/search').query({ query: 'lease' }),
+      vi.waitUntil(async () => (await queryRows(cancelBlockedStatements)).length > 0, { timeout: 10_000 }),
+    ]);
+  });
+
+  expect(response.body.code).toBe('search_timeout');
 });

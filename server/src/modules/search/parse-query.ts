@@ -17,6 +17,30 @@ const QUOTED_PATTERN = /["“”„][^"“”„]*["“”]|«[^«»]*»/g;
 /** The separators inside an identifier or a compound word: k118, 118/2025, купівлі-продажу. */
 const CONNECTOR_PATTERN = /^[\p{Pd}−/\\._]?$/u;
 
+/** A field stores a date or an amount without its unit, and texts spell the unit in several ways. */
+const UNIT_PATTERN = /((?<=\b(19|20)\d\d) ?(року|р)|(?<=\d) ?(грн|гривень|uah))(?![\p{L}\d])/giu;
+
+const SHORT_DATE_PATTERN = /^(?<dayAndMonth>\d{1,2}\.\d\d\.)(?<year>\d\d)$/;
+
+function findQuotedRanges(query: string): TextRange[] {
+  return [...query.matchAll(QUOTED_PATTERN)].map((match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+}
+
+/** Removes the units outside quotes: `01.03.2025р.` and `500 грн` become `01.03.2025.` and `500`. */
+function removeUnits(query: string): string {
+  const quotedPhraseOrUnit = new RegExp(`(${QUOTED_PATTERN.source})|${UNIT_PATTERN.source}`, UNIT_PATTERN.flags);
+  return query.replace(quotedPhraseOrUnit, '$1');
+}
+
+/** Returns `2025-03-01` for `01.03.25`. In a document, that notation is too often a code to be indexed as a date. */
+function parseShortDate(text: string): string | undefined {
+  const groups = SHORT_DATE_PATTERN.exec(text)?.groups;
+  return groups && findValues(`${groups.dayAndMonth}20${groups.year}`)[0]?.term;
+}
+
 function containsRange(outer: TextRange, inner: TextRange): boolean {
   return outer.start <= inner.start && inner.end <= outer.end;
 }
@@ -40,19 +64,18 @@ function groupTokens(query: string, indivisibleRanges: TextRange[]) {
   return groups;
 }
 
-export function parseQuery(query: string): QueryClause[] {
+export function parseQuery(typedQuery: string): QueryClause[] {
+  const query = removeUnits(typedQuery);
   const values = findValues(query);
-  const quotedRanges = [...query.matchAll(QUOTED_PATTERN)].map((match) => ({
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
+  const quotedRanges = findQuotedRanges(query);
 
   const groups = groupTokens(query, [...values, ...quotedRanges]);
   const clauses = groups.map((group) => {
     const mayBeUnfinished = group === groups.at(-1) && !quotedRanges.some((range) => containsRange(range, group));
+    const value = values.find((range) => containsRange(range, group));
     return {
       terms: group.tokens.map((token) => token.term),
-      valueTerm: values.find((value) => containsRange(value, group))?.term,
+      valueTerm: value?.term ?? parseShortDate(query.slice(group.start, group.end)),
       prefixWords: mayBeUnfinished ? group.tokens.map((token) => token.word) : undefined,
     };
   });

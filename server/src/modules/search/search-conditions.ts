@@ -18,6 +18,9 @@ import { getSearchStatistics } from './search-statistics.ts';
 export const RANK_GROUPS = ['identifier', 'fields', 'document'] as const;
 export type RankGroup = (typeof RANK_GROUPS)[number];
 
+/** Only a document in process has open tasks. */
+export const IS_IN_PROCESS: EntryCondition = { sql: "ARRAY[status] && '{in_process}'", isIndexed: true };
+
 export type Search = Awaited<ReturnType<typeof prepareSearch>>;
 
 export async function prepareSearch(user: User, criteria: SearchCriteria) {
@@ -59,8 +62,10 @@ export function buildFilterConditions(search: Search, parameters: SqlParameters)
     conditions.push(buildKeyCondition([buildIdentifierKey('contract', contractNumber)], parameters));
   }
   if (overdueOnly) {
-    addIndexedCondition(`document_id = ANY(ARRAY(
-      SELECT document_id FROM tasks WHERE state = 'open' AND due_at < ${parameters.bindValue(search.currentTime)}))`);
+    conditions.push(IS_IN_PROCESS);
+    addRowCondition(`(document_id IN (
+      SELECT document_id FROM tasks WHERE state = 'open' AND due_at < ${parameters.bindValue(search.currentTime)}
+    )) IS TRUE`);
   }
   return conditions;
 }

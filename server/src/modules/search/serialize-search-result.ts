@@ -9,10 +9,14 @@ import type { SearchResult } from './schemas.ts';
 
 type Snippet = SearchResult['snippet'];
 
-function buildPageSnippet(page: MatchingPage, clauses: QueryClause[]): Snippet {
+/** Prefers the clauses that the title, which is shown anyway, does not match. */
+function buildPageSnippet(page: MatchingPage, clauses: QueryClause[], titleOccurrences: ClauseOccurrence[]): Snippet {
   const { text, fileId, pageNumber, attachmentName } = page;
+  const occurrences = findPageOccurrences(page, clauses);
+  const titleClauses = new Set(titleOccurrences.map(({ clause }) => clause));
+  const anchors = occurrences.filter(({ clause }) => !titleClauses.has(clause));
   return {
-    ...buildExcerpt(text, findPageOccurrences(page, clauses)),
+    ...buildExcerpt(text, occurrences, anchors.length > 0 ? anchors : occurrences),
     page: { fileId, pageNumber, attachmentName },
   };
 }
@@ -54,7 +58,7 @@ export function serializeSearchResult(
   return Object.assign(serializeDocument(match, documentType), {
     titleHighlights: mergeRanges(titleOccurrences),
     snippet: match.fileId
-      ? buildPageSnippet(match, clauses)
+      ? buildPageSnippet(match, clauses, titleOccurrences)
       : buildFieldSnippet(match, documentType, clauses, titleOccurrences),
   });
 }
