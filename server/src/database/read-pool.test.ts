@@ -49,7 +49,7 @@ describe('queryPreparedRows', () => {
     const rows = await runTransaction(async (transaction) => {
       await queryRows('SELECT pg_advisory_xact_lock(1)', {}, transaction);
       for (const kind of Array(10).fill(['search', 'count']).flat()) {
-        blockedReads.push(queryPreparedRows('SELECT pg_advisory_xact_lock(1)', [], kind));
+        blockedReads.push(queryPreparedRows('SELECT pg_advisory_xact_lock(1)', [], { kind }));
       }
       await vi.waitUntil(() => getReadPool().idleCount === 0);
       return queryPreparedRows('SELECT 1 AS value');
@@ -57,6 +57,15 @@ describe('queryPreparedRows', () => {
 
     expect(rows).toEqual([{ value: 1 }]);
     await Promise.all(blockedReads);
+  });
+
+  it('cancels a queued count when its signal aborts', async () => {
+    const controller = new AbortController();
+    const count = queryPreparedRows('SELECT 1', [], { kind: 'count', signal: controller.signal });
+
+    controller.abort();
+
+    await expect(count).rejects.toMatchObject({ name: 'AbortError' });
   });
 
   it('refuses a write', async () => {

@@ -8,6 +8,12 @@ import { ClientWithErrorListener } from './client-with-error-listener.ts';
 /** A lookup is always fast. A search or a count can take seconds. */
 type ReadKind = 'lookup' | 'search' | 'count';
 
+interface ReadOptions {
+  kind?: ReadKind;
+  /** Cancels the read if it is still queued. */
+  signal?: AbortSignal;
+}
+
 /** The app abandons a request after 20 seconds. */
 export const STATEMENT_TIMEOUT_MS = 15_000;
 const QUERY_CANCELED_CODE = '57014';
@@ -71,7 +77,8 @@ function registerStatement(client: pg.PoolClient, sql: string): PreparedStatemen
   return statements;
 }
 
-async function runStatement<Row extends object>(sql: string, values: unknown[]): Promise<Row[]> {
+async function runStatement<Row extends object>(sql: string, values: unknown[], signal?: AbortSignal): Promise<Row[]> {
+  signal?.throwIfAborted();
   const client = await getReadPool().connect();
   const { namesBySql, totalSqlLength } = registerStatement(client, sql);
   let shouldClose = true;
@@ -88,10 +95,11 @@ async function runStatement<Row extends object>(sql: string, values: unknown[]):
 export function queryPreparedRows<Row extends object>(
   sql: string,
   values: unknown[] = [],
-  kind: ReadKind = 'lookup',
+  { kind = 'lookup', signal }: ReadOptions = {},
 ): Promise<Row[]> {
   const runLimited = limitersByKind[kind];
-  return runLimited ? runLimited(() => runStatement<Row>(sql, values)) : runStatement<Row>(sql, values);
+  const runRead = () => runStatement<Row>(sql, values, signal);
+  return runLimited ? runLimited(runRead) : runRead();
 }
 
 export function isStatementTimeout(error: unknown): boolean {

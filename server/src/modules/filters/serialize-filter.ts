@@ -22,7 +22,9 @@ function createFilterSerializer(owner: User) {
   const timeout = once(timeoutSignal, 'abort').then(() => undefined);
 
   return async ({ id, ownerId, name, criteria }: FilterAttributes): Promise<SerializedFilter> => {
-    const count = timeoutSignal.aborted ? undefined : await Promise.race([countMatches(owner, criteria), timeout]);
+    const count = timeoutSignal.aborted
+      ? undefined
+      : await Promise.race([countMatches(owner, criteria, timeoutSignal), timeout]);
     return {
       id,
       ownerId,

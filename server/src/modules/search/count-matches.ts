@@ -40,13 +40,13 @@ function buildNextDueQuery(search: Search, parameters: SqlParameters): string {
 }
 
 /** Returns the exact number of results. */
-export async function countMatches(user: User, criteria: SearchCriteria): Promise<MatchCount> {
+export async function countMatches(user: User, criteria: SearchCriteria, signal?: AbortSignal): Promise<MatchCount> {
   const search = await prepareSearch(user, criteria);
   const parameters = new SqlParameters();
   const nextDueQuery = criteria.overdueOnly ? buildNextDueQuery(search, parameters) : 'NULL';
   const sql = `${buildReadableFoldersClause(search, parameters)}
     SELECT count(*)::integer AS "documentCount", (${nextDueQuery})::timestamptz AS "nextDueAt"
     FROM (${buildMatchQuery(search, parameters)}) AS counted_matches`;
-  const [matchCount] = await queryPreparedRows<MatchCount>(sql, parameters.values, 'count');
+  const [matchCount] = await queryPreparedRows<MatchCount>(sql, parameters.values, { kind: 'count', signal });
   return matchCount as MatchCount;
 }

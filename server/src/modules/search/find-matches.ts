@@ -63,5 +63,5 @@ export function findMatches(search: Search, after: ResultPosition | undefined, l
     ) AS document
     LEFT JOIN LATERAL (${buildPageQuery(search, parameters)}) AS page ON true
     LIMIT ${parameters.bindValue(limit)}`;
-  return queryPreparedRows<Match>(sql, parameters.values, 'search');
+  return queryPreparedRows<Match>(sql, parameters.values, { kind: 'search' });
 }

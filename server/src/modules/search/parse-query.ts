@@ -18,7 +18,7 @@ const QUOTED_PATTERN = /["“”„][^"“”„]*["“”]|«[^«»]*»/g;
 const CONNECTOR_PATTERN = /^[\p{Pd}−/\\._]?$/u;
 
 /** A field stores a date or an amount without its unit, and texts spell the unit in several ways. */
-const UNIT_PATTERN = /((?<=\b(19|20)\d\d) ?(року|р)|(?<=\d) ?(грн|гривень|uah))(?![\p{L}\d])/giu;
+const UNIT_PATTERN = /((?<=\b(19|20)\d\d) ?(року|р)|(?<=\d) ?(грн|гривень|uah))(?=[.,]?(\s|$))/giu;
 
 const SHORT_DATE_PATTERN = /^(?<dayAndMonth>\d{1,2}\.\d\d\.)(?<year>\d\d)$/;
 
