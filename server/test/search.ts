@@ -1,4 +1,4 @@
-import { runTransaction } from '../src/database/connection.ts';
+import { queryRows, runTransaction } from '../src/database/connection.ts';
 import { DocumentFile } from '../src/models/document-file.ts';
 import { FilePage } from '../src/models/file-page.ts';
 import { indexFilePages } from '../src/modules/search-index/index-file-pages.ts';
@@ -23,6 +23,12 @@ export async function createContractWithText(organisation, { pages = [], ...over
   const document = await createContract(organisation, overrides);
   await addFilePages(await getMainFile(document), pages);
   return document;
+}
+
+/** Leaves a gap before the next entry, as if `count` other documents had been indexed. */
+export function skipSequenceNumbers(count) {
+  const sequence = 'search_entries_sequence_number_seq';
+  return queryRows(`SELECT setval('${sequence}', last_value + $count) FROM ${sequence}`, { count });
 }
 
 /** Follows `nextCursor` and returns the results of all pages. */

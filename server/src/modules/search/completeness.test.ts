@@ -5,8 +5,7 @@ import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { createClient } from '../../../test/client.ts';
 import { createDocumentType, createFolder, createOrganisation, createUser } from '../../../test/factories.ts';
-import { createContractWithText, fetchResultIds } from '../../../test/search.ts';
-import { queryRows } from '../../database/connection.ts';
+import { createContractWithText, fetchResultIds, skipSequenceNumbers } from '../../../test/search.ts';
 import { countMatches } from './count-matches.ts';
 import * as searchStatistics from './search-statistics.ts';
 
@@ -78,8 +77,7 @@ beforeAll(async () => {
   const typesByKey = { contract: documentType, letter: await createDocumentType(folder) };
 
   for (const document of documents) {
-    const sequence = 'search_entries_sequence_number_seq';
-    await queryRows(`SELECT setval('${sequence}', last_value + ${document.sequenceGap}) FROM ${sequence}`);
+    await skipSequenceNumbers(document.sequenceGap);
     const { id } = await createContractWithText(organisation, {
       owner: await createUser(environment, { departmentIds: [document.departmentId] }),
       folderId: (await createFolder(environment, { allowedRoles: document.allowedRoles })).id,

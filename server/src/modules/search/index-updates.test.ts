@@ -3,7 +3,13 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createClient, postTaskAction } from '../../../test/client.ts';
 import { createFolder, createOrganisation, createUser } from '../../../test/factories.ts';
 import { runJobs } from '../../../test/server.ts';
-import { addFilePages, createContractWithText, fetchResultIds, getMainFile } from '../../../test/search.ts';
+import {
+  addFilePages,
+  createContractWithText,
+  fetchResultIds,
+  getMainFile,
+  skipSequenceNumbers,
+} from '../../../test/search.ts';
 import { executeScript, queryRows, runTransaction } from '../../database/connection.ts';
 import { up as migrateIndexFormat } from '../../database/migrations/120-rebuild-search-index.ts';
 import { Document } from '../../models/document.ts';
@@ -94,18 +100,15 @@ describe('search after a change', () => {
 });
 
 describe('search with outdated statistics', () => {
-  const SEQUENCE = 'search_entries_sequence_number_seq';
-  const skipSequenceNumbers = () => queryRows(`SELECT setval('${SEQUENCE}', last_value + 40000) FROM ${SEQUENCE}`);
-
   beforeEach(async () => {
     // A user who reads many documents searches by ranges of sequence numbers.
-    await skipSequenceNumbers();
+    await skipSequenceNumbers(40_000);
     await queryRows('UPDATE folder_document_counts SET document_count = 10000');
     await fetchResultIds(client, { query: 'lease' });
   });
 
   it('finds a document far beyond the cached entry count', async () => {
-    await skipSequenceNumbers();
+    await skipSequenceNumbers(40_000);
 
     const { id } = await createContractWithText(organisation, { title: 'Lease' });
 

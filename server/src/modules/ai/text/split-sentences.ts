@@ -1,3 +1,5 @@
+import { joinAlternatives } from './join-alternatives.ts';
+
 export interface Sentence {
   text: string;
   /** The UTF-16 offset of the sentence in the source text. */
@@ -10,8 +12,12 @@ const MAX_ABBREVIATION_LENGTH = 12;
  * Initials, and abbreviations that precede a name or a number. Those that can end a sentence, such as `грн.` and
  * `р.`, are absent: the letter case of the next word decides for them.
  */
-const ABBREVIATION =
-  /(?<![\p{L}\d’'])(\p{Lu}|[мспч]|пп|ст|смт|вул|просп|пров|бульв|пл|обл|буд|оф|ім|див|напр|тел|Mrs?|Ms|Dr|Prof|St|Nos?|Art|Sec|vs?|e\.g|i\.e)\.$/u;
+const ABBREVIATED_WORD = joinAlternatives('u', [
+  /\p{Lu}/u,
+  /[мспч]|пп|ст|смт|вул|просп|пров|бульв|пл|обл|буд|оф|ім|див|напр|тел/,
+  /Mrs?|Ms|Dr|Prof|St|Nos?|Art|Sec|vs?|e\.g|i\.e/,
+]);
+const ABBREVIATION = new RegExp(String.raw`(?<![\p{L}\d’'])(${ABBREVIATED_WORD.source})\.$`, 'u');
 
 /** A reference such as `п. 2.1. Договору` has a capital letter after its full stop. */
 const BOUNDARY =
